@@ -1,0 +1,3 @@
+export const shared = {};
+
+export const phone = {};

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useReducedMotion } from './accessibility';
+import { KeyboardAvoider } from './KeyboardAvoider';
+import { useColors } from './theme';
+import { spacing } from './tokens';
+
+interface OverlayProps {
+  isVisible: boolean;
+  /** Called for the backdrop, Android's Back and VoiceOver's escape gesture. */
+  onClose: () => void;
+  position: 'center' | 'bottom';
+  children: ReactNode;
+}
+
+/** The modal backdrop that sheets and dialogs share. */
+export function Overlay({ isVisible, onClose, position, children }: OverlayProps): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Modal
+      visible={isVisible}
+      onRequestClose={onClose}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <KeyboardAvoider style={{ backgroundColor: colors.backdrop }}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.content, styles[position], { paddingTop: insets.top + spacing.xl }]}
+        >
+          {children}
+        </View>
+      </KeyboardAvoider>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  center: { justifyContent: 'center', padding: spacing.xl },
+  bottom: { justifyContent: 'flex-end' },
+});
