@@ -4,8 +4,9 @@ import type { Tone, Unsubscribe } from '../types';
 
 export type NotificationPermission = 'granted' | 'askable' | 'blocked';
 
-/** The server's side of push: the app's own socket, since there is no push vendor. */
+/** The server's side of push: the app's own API and socket, since there is no push vendor. */
 export interface PushBackend {
+  fetchPairedWorkstationId(deviceId: string): Promise<string | null>;
   onScan(listener: (scan: ScanEvent) => void): Unsubscribe;
 }
 
@@ -19,9 +20,9 @@ export interface LocalNotification {
 }
 
 export interface PushService {
-  /** Starts delivery for this device, and asks for permission if the user has never been asked. */
+  /** Starts delivery from the desktop that the server has paired with this device. */
   register(deviceId: string): Promise<void>;
-  /** Reports each scan that another device makes, the desktop included. */
+  /** Reports each scan made on the paired desktop. */
   onMessage(handler: (scan: ScanEvent) => void): Unsubscribe;
   /** Reports each tapped notification, including the one that launched the app. */
   onOpen(handler: (scanId: string) => void): Unsubscribe;

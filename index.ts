@@ -1,0 +1,4 @@
+import { registerApp } from '@/features/shell/registerApp';
+import { createNativeServices } from '@/services/native/createNativeServices';
+
+registerApp(createNativeServices());

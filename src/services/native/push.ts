@@ -1,0 +1,69 @@
+import * as Notifications from 'expo-notifications';
+
+import { i18n } from '@/i18n';
+
+import { createDesktopScanFeed } from '../push/desktopScanFeed';
+import type { NotificationPermission, PushBackend, PushService } from '../push/types';
+import { TONES, type Tone } from '../types';
+
+function getSoundFileName(tone: Tone): string {
+  return `${tone}.wav`;
+}
+
+function toPermission(status: Notifications.NotificationPermissionsStatus): NotificationPermission {
+  if (status.granted) {
+    return 'granted';
+  }
+  return status.canAskAgain ? 'askable' : 'blocked';
+}
+
+/** Android takes a notification's sound from its channel. Repeating this updates the names. */
+async function createChannels(): Promise<void> {
+  for (const tone of TONES) {
+    await Notifications.setNotificationChannelAsync(tone, {
+      name: i18n.t(`alerts:channels.${tone}`),
+      importance: Notifications.AndroidImportance.HIGH,
+      sound: getSoundFileName(tone),
+      // A channel's vibration is immutable, so the app vibrates by itself, as Settings allow.
+      enableVibrate: false,
+    });
+  }
+}
+
+/** Receives over the app's own socket and posts local notifications. */
+export function createPushService(backend: PushBackend): PushService {
+  const feed = createDesktopScanFeed(backend);
+
+  return {
+    async register(deviceId) {
+      await Promise.all([feed.register(deviceId), createChannels()]);
+    },
+
+    onMessage: feed.onMessage,
+
+    onOpen(handler) {
+      const openResponse = (response: Notifications.NotificationResponse | null): void => {
+        const scanId = response?.notification.request.content.data?.scanId;
+        if (typeof scanId === 'string') {
+          // Android can recreate the app's root in the same process, which would open it again.
+          Notifications.clearLastNotificationResponse();
+          handler(scanId);
+        }
+      };
+      const subscription = Notifications.addNotificationResponseReceivedListener(openResponse);
+      openResponse(Notifications.getLastNotificationResponse());
+      return () => subscription.remove();
+    },
+
+    async present({ scanId, title, body, tone, hasSound }) {
+      await Notifications.scheduleNotificationAsync({
+        identifier: scanId ?? undefined,
+        content: { title, body, data: { scanId }, sound: hasSound && getSoundFileName(tone) },
+        trigger: { channelId: tone },
+      });
+    },
+
+    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+    requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
+  };
+}
