@@ -1,16 +1,77 @@
-import type { LiveMedia } from '@/services/liveMedia/types';
+import { createEmitter } from '@/services/createEmitter';
+import type { CameraFacing, LiveMedia } from '@/services/liveMedia/types';
 
-/** A device whose camera can't be opened. Tests of Live supply their own `liveMedia`. */
-export class FakeLiveMedia implements LiveMedia {
-  StreamView = (): null => null;
+/** The part of `RTCPeerConnection` that Live uses. It connects only when a test says so. */
+export class FakePeerConnection {
+  connectionState: RTCPeerConnectionState = 'new';
+  iceGatheringState: RTCIceGatheringState = 'new';
+  localDescription: { sdp: string } | null = null;
+  remoteDescription: RTCSessionDescriptionInit | null = null;
+  stats: object[] = [];
 
-  openCamera(): Promise<MediaStream> {
-    return Promise.reject(new Error('FakeLiveMedia has no camera'));
+  private readonly events = createEmitter<string>();
+
+  addEventListener(type: string, listener: () => void): void {
+    this.events.subscribe((emittedType) => emittedType === type && listener());
   }
 
-  closeCamera(): void {}
+  addTransceiver(): object {
+    return {
+      sender: {
+        getParameters: () => ({}),
+        setParameters: async () => {},
+      },
+    };
+  }
+
+  async setLocalDescription(): Promise<void> {
+    this.localDescription = { sdp: 'local-sdp' };
+    this.iceGatheringState = 'complete';
+    this.events.emit('icegatheringstatechange');
+  }
+
+  async setRemoteDescription(description: RTCSessionDescriptionInit): Promise<void> {
+    this.remoteDescription = description;
+  }
+
+  async getStats(): Promise<Map<number, object>> {
+    return new Map(this.stats.entries());
+  }
+
+  close(): void {
+    this.connectionState = 'closed';
+  }
+
+  setConnectionState(state: RTCPeerConnectionState): void {
+    this.connectionState = state;
+    this.events.emit('connectionstatechange');
+  }
+}
+
+export class FakeLiveMedia implements LiveMedia {
+  readonly openStreams = new Set<MediaStream>();
+  readonly peers: FakePeerConnection[] = [];
+
+  StreamView = (): null => null;
+
+  async openCamera(facing: CameraFacing): Promise<MediaStream> {
+    const track = { applyConstraints: async () => {} };
+    const stream = { id: facing, getVideoTracks: () => [track] } as unknown as MediaStream;
+    this.openStreams.add(stream);
+    return stream;
+  }
+
+  closeCamera(stream: MediaStream): void {
+    this.openStreams.delete(stream);
+  }
+
+  getStreamUrl(stream: MediaStream): string {
+    return stream.id;
+  }
 
   createPeerConnection(): RTCPeerConnection {
-    throw new Error('FakeLiveMedia has no peer connection');
+    const peer = new FakePeerConnection();
+    this.peers.push(peer);
+    return peer as unknown as RTCPeerConnection;
   }
 }

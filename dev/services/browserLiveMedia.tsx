@@ -3,14 +3,16 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { getCameraConstraints } from '@/services/liveMedia/cameraConstraints';
 import type { LiveMedia, StreamViewProps } from '@/services/liveMedia/types';
 
-function StreamView({ stream, isMirrored }: StreamViewProps): ReactElement {
+const openStreams = new Map<string, MediaStream>();
+
+function StreamView({ streamUrl, isMirrored }: StreamViewProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
 
   useEffect(() => {
     if (videoRef.current) {
-      videoRef.current.srcObject = stream;
+      videoRef.current.srcObject = openStreams.get(streamUrl) ?? null;
     }
-  }, [stream]);
+  }, [streamUrl]);
 
   return (
     <video
@@ -30,8 +32,16 @@ function StreamView({ stream, isMirrored }: StreamViewProps): ReactElement {
 }
 
 export const browserLiveMedia: LiveMedia = {
-  openCamera: (facing) => navigator.mediaDevices.getUserMedia(getCameraConstraints(facing)),
-  closeCamera: (stream) => stream.getTracks().forEach((track) => track.stop()),
+  async openCamera(facing) {
+    const stream = await navigator.mediaDevices.getUserMedia(getCameraConstraints(facing));
+    openStreams.set(stream.id, stream);
+    return stream;
+  },
+  closeCamera(stream) {
+    stream.getTracks().forEach((track) => track.stop());
+    openStreams.delete(stream.id);
+  },
+  getStreamUrl: (stream) => stream.id,
   createPeerConnection: (configuration) => new RTCPeerConnection(configuration),
   StreamView,
 };

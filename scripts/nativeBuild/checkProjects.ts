@@ -4,7 +4,6 @@ import path from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { LANGUAGES } from '../../src/i18n/languages';
 import { TONES } from '../../src/services/types';
 import { PROJECT_ROOT, runExpo } from './runExpo';
 
@@ -93,7 +92,8 @@ function checkIosProject(directory: string): void {
   TONES.forEach((tone) => assert.match(xcodeProject, new RegExp(`${tone}\\.wav in Resources`)));
 
   const promptFiles = globSync(path.join(sourceDirectory, 'Supporting/*.lproj/InfoPlist.strings'));
-  assert.equal(promptFiles.length, LANGUAGES.length, 'every language needs a permissions.json');
+  const translations = globSync(path.join(directory, 'src/i18n/locales/*/permissions.json'));
+  assert.equal(promptFiles.length, translations.length, 'each language needs an InfoPlist.strings');
 }
 
 export async function checkDefaultProjects(directory: string): Promise<void> {

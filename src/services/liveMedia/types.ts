@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 export type CameraFacing = 'back' | 'front';
 
 export interface StreamViewProps {
-  stream: MediaStream;
+  streamUrl: string;
   isMirrored: boolean;
 }
 
@@ -12,6 +12,8 @@ export interface LiveMedia {
   /** Rejects if the camera is denied or in use. */
   openCamera(facing: CameraFacing): Promise<MediaStream>;
   closeCamera(stream: MediaStream): void;
+  /** Returns a serializable handle for `StreamView`, valid until the camera is closed. */
+  getStreamUrl(stream: MediaStream): string;
   createPeerConnection(configuration: RTCConfiguration): RTCPeerConnection;
   /** Fills its parent with the stream. */
   StreamView: ComponentType<StreamViewProps>;

@@ -9,10 +9,10 @@ import type { LiveMedia, StreamViewProps } from '../liveMedia/types';
 const toNativeStream = (stream: MediaStream) => stream as unknown as WebRTC.MediaStream;
 const PeerConnection = WebRTC.RTCPeerConnection as unknown as typeof RTCPeerConnection;
 
-function StreamView({ stream, isMirrored }: StreamViewProps): ReactElement {
+function StreamView({ streamUrl, isMirrored }: StreamViewProps): ReactElement {
   return (
     <WebRTC.RTCView
-      streamURL={toNativeStream(stream).toURL()}
+      streamURL={streamUrl}
       mirror={isMirrored}
       objectFit="cover"
       style={StyleSheet.absoluteFill}
@@ -27,6 +27,7 @@ export const liveMedia: LiveMedia = {
   },
   // Stopping the tracks would leave the camera open.
   closeCamera: (stream) => toNativeStream(stream).release(),
+  getStreamUrl: (stream) => toNativeStream(stream).toURL(),
   createPeerConnection: (configuration) => new PeerConnection(configuration),
   StreamView,
 };

@@ -26,7 +26,9 @@ it('releases the stream, which frees the camera for Scan', () => {
 });
 
 it('shows a stream by its native URL', async () => {
-  await render(<liveMedia.StreamView stream={{ toURL: () => 'stream-1' }} isMirrored />);
+  const streamUrl = liveMedia.getStreamUrl({ toURL: () => 'stream-1' });
+
+  await render(<liveMedia.StreamView streamUrl={streamUrl} isMirrored />);
 
   expect(screen.toJSON().props).toMatchObject({ streamURL: 'stream-1', mirror: true });
 });
