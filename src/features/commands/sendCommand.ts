@@ -1,0 +1,65 @@
+import { RequestError } from '@/api/errors';
+import type { ScanEvent, Schemas } from '@/api/types';
+import { selectDeviceId } from '@/features/auth/authSlice';
+import { selectClockOffsetMs } from '@/features/connection/connectionSlice';
+import type { AppThunk } from '@/store/types';
+
+import type { OutboxEntry } from './types';
+
+/** Short, because the packer waits this long for "Queued" on a network that carries no traffic. */
+const SOCKET_TIMEOUT_MS = 2000;
+const HTTP_TIMEOUT_MS = 5000;
+
+function getCommandAgeMs(entry: OutboxEntry): number {
+  return Math.max(0, Date.now() - entry.createdAt);
+}
+
+function sendBySocket(entry: OutboxEntry): AppThunk<Promise<ScanEvent>> {
+  return (_dispatch, getState, { socket }) => {
+    const fields = {
+      eventId: entry.eventId,
+      workstationId: entry.workstationId,
+      commandAgeMs: getCommandAgeMs(entry),
+      sentAt: new Date(Date.now() + selectClockOffsetMs(getState())).toISOString(),
+    };
+    const command: Schemas['PhoneCommand'] =
+      entry.type === 'stop'
+        ? { ...fields, type: 'stop' }
+        : { ...fields, type: 'scan', code: entry.code, commandType: entry.commandType };
+    return socket.request('command', command, SOCKET_TIMEOUT_MS);
+  };
+}
+
+function sendByHttp(entry: OutboxEntry): AppThunk<Promise<ScanEvent>> {
+  return async (_dispatch, getState, { http }) => {
+    const { eventId, workstationId } = entry;
+    const request: Schemas['StopRequest'] = {
+      deviceId: selectDeviceId(getState()),
+      commandAgeMs: getCommandAgeMs(entry),
+    };
+    const options = { timeout: HTTP_TIMEOUT_MS };
+    const { data: scan } = await (entry.type === 'stop'
+      ? http.post<ScanEvent>(`/scans/${eventId}/stop`, request, options)
+      : http.post<ScanEvent>(
+          '/scans',
+          {
+            ...request,
+            eventId,
+            workstationId,
+            code: entry.code,
+            commandType: entry.commandType,
+          } satisfies Schemas['ScanRequest'],
+          options,
+        ));
+    // A captive portal answers 200 with its own page.
+    if (scan?.id !== eventId) {
+      throw new RequestError({ code: 'unavailable', message: `response is not scan ${eventId}` });
+    }
+    return scan;
+  };
+}
+
+/** Makes one attempt to deliver `entry`. Both paths are idempotent on the server. */
+export function sendCommand(entry: OutboxEntry): AppThunk<Promise<ScanEvent>> {
+  return entry.status === 'sending' ? sendBySocket(entry) : sendByHttp(entry);
+}

@@ -1,0 +1,2 @@
+export { type AppStore, createStore, type Transport } from './createStore';
+export type * from './types';

@@ -1,0 +1,24 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { authSlice } from '@/features/auth/authSlice';
+import { activitySlice } from '@/features/commands/activitySlice';
+import { noticesSlice } from '@/features/commands/noticesSlice';
+import { outboxSlice } from '@/features/commands/outboxSlice';
+import { connectionSlice } from '@/features/connection/connectionSlice';
+import { pairingSlice } from '@/features/pairing/pairingSlice';
+import { scanSlice } from '@/features/scan/scanSlice';
+import { settingsSlice } from '@/features/settings/settingsSlice';
+
+import { baseApi } from './baseApi';
+
+export const rootReducer = combineSlices(
+  baseApi,
+  activitySlice,
+  authSlice,
+  connectionSlice,
+  noticesSlice,
+  outboxSlice,
+  pairingSlice,
+  scanSlice,
+  settingsSlice,
+);
