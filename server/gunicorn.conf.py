@@ -1,0 +1,10 @@
+"""gunicorn reads this file from the working directory. Command-line options override it."""
+
+wsgi_app = "packreel.app:create_app()"
+bind = "127.0.0.1:8000"
+workers = 2
+# No `preload_app`: psycopg must be imported after gevent has patched the standard library.
+worker_class = "gevent"
+worker_connections = 10_000
+# WebSockets never finish by themselves, so a longer wait would only delay a restart.
+graceful_timeout = 3

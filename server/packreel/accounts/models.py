@@ -1,0 +1,37 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from packreel.accounts.enums import Language, Role
+from packreel.clock import get_current_time
+from packreel.database import Base
+
+
+class AccountRow(Base):
+    __tablename__ = "accounts"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    name: Mapped[str]
+    time_zone: Mapped[str]
+    duplicate_window_days: Mapped[int] = mapped_column(default=30)
+    max_clip_length_sec: Mapped[int] = mapped_column(default=600)
+    retention_days: Mapped[int | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class UserRow(Base):
+    __tablename__ = "users"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    account_id: Mapped[UUID] = mapped_column(ForeignKey("accounts.id"), index=True)
+    email: Mapped[str] = mapped_column(unique=True)
+    display_name: Mapped[str]
+    role: Mapped[Role]
+    language: Mapped[Language | None]
+    # Null until an invited user sets a password.
+    password_hash: Mapped[str | None]
+    must_change_password: Mapped[bool] = mapped_column(default=False)
+    is_active: Mapped[bool] = mapped_column(default=True)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)

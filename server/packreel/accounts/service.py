@@ -1,0 +1,39 @@
+from uuid import UUID
+
+from packreel.accounts.enums import Role
+from packreel.accounts.models import AccountRow, UserRow
+from packreel.accounts.schemas import Account, NewAccount, ProfileUpdate, User
+from packreel.auth.passwords import hash_password
+from packreel.database import db
+
+
+def create_account(new_account: NewAccount) -> User:
+    """Create an account and return its first supervisor."""
+    account = AccountRow(name=new_account.name, time_zone=new_account.time_zone)
+    db.session.add(account)
+    db.session.flush()
+    supervisor = UserRow(
+        account_id=account.id,
+        email=new_account.email,
+        display_name=new_account.display_name,
+        role=Role.SUPERVISOR,
+        password_hash=hash_password(new_account.password),
+    )
+    db.session.add(supervisor)
+    db.session.commit()
+    return User.model_validate(supervisor)
+
+
+def get_account(account_id: UUID) -> Account:
+    return Account.model_validate(db.session.get_one(AccountRow, account_id))
+
+
+def get_user(user_id: UUID) -> User:
+    return User.model_validate(db.session.get_one(UserRow, user_id))
+
+
+def update_profile(user_id: UUID, update: ProfileUpdate) -> User:
+    user = db.session.get_one(UserRow, user_id)
+    user.language = update.language
+    db.session.commit()
+    return User.model_validate(user)

@@ -1,0 +1,1 @@
+"""Conventions shared by every route and socket event."""

@@ -1,0 +1,67 @@
+"""The API's error codes and its single error shape."""
+
+from enum import StrEnum
+
+from packreel.api.schemas import Schema
+
+
+class ErrorCode(StrEnum):
+    BAD_REQUEST = "bad_request"
+    CHECK_IN_CODE_EXPIRED = "check_in_code_expired"
+    CHECKSUM_MISMATCH = "checksum_mismatch"
+    DESKTOP_UNREACHABLE = "desktop_unreachable"
+    EVENT_CONFLICT = "event_conflict"
+    FORBIDDEN = "forbidden"
+    INTERNAL_ERROR = "internal_error"
+    INVALID_CODE = "invalid_code"
+    INVALID_CREDENTIALS = "invalid_credentials"
+    INVALID_VIDEO = "invalid_video"
+    LINK_EXPIRED = "link_expired"
+    NOT_FOUND = "not_found"
+    NOT_PAIRED = "not_paired"
+    PAYLOAD_TOO_LARGE = "payload_too_large"
+    RATE_LIMITED = "rate_limited"
+    SCAN_NOT_PENDING = "scan_not_pending"
+    STORAGE_FULL = "storage_full"
+    UNAUTHORIZED = "unauthorized"
+    UNAVAILABLE = "unavailable"
+    VALIDATION_FAILED = "validation_failed"
+    VIDEO_CONFLICT = "video_conflict"
+    VIDEO_TOO_LARGE = "video_too_large"
+
+
+class FieldError(Schema):
+    field: str
+    message: str
+
+
+class ErrorResponse(Schema):
+    code: ErrorCode
+    message: str
+    details: list[FieldError] | None = None
+
+
+class ApiError(Exception):
+    """A failure that the caller is told about, over HTTP or in a socket acknowledgement."""
+
+    def __init__(
+        self, status: int, code: ErrorCode, message: str, details: list[FieldError] | None = None
+    ) -> None:
+        super().__init__(message)
+        self.status = status
+        self.response = ErrorResponse(code=code, message=message, details=details)
+
+
+class NotFoundError(ApiError):
+    def __init__(self, resource_name: str, resource_id: object) -> None:
+        super().__init__(404, ErrorCode.NOT_FOUND, f"{resource_name} {resource_id} does not exist")
+
+
+class UnauthorizedError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(401, ErrorCode.UNAUTHORIZED, "token is missing, invalid or revoked")
+
+
+class ForbiddenError(ApiError):
+    def __init__(self, message: str) -> None:
+        super().__init__(403, ErrorCode.FORBIDDEN, message)

@@ -1,0 +1,92 @@
+"""The application factory."""
+
+from importlib import import_module
+from pathlib import Path
+
+from flask import Flask
+from flask_cors import CORS
+from flask_migrate import Migrate
+from socketio import Manager, RedisManager
+
+from packreel.accounts.commands import create_account
+from packreel.api.error_handling import create_error_response
+from packreel.api.validation import reject_form_body
+from packreel.database import db
+from packreel.jobs import init_celery
+from packreel.realtime.server import socketio
+from packreel.settings import Settings, load_settings
+
+MAX_MESSAGE_BYTES = 512 * 1024
+MIGRATIONS_DIRECTORY = Path(__file__).resolve().parents[1] / "migrations"
+
+BLUEPRINT_MODULES = [
+    "packreel.accounts.routes",
+    "packreel.auth.routes",
+    "packreel.live.routes",
+    "packreel.pairings.routes",
+    "packreel.scans.routes",
+    "packreel.system.desktop",
+    "packreel.system.health",
+    "packreel.videos.routes",
+    "packreel.workstations.routes",
+]
+# Importing these registers their socket handlers and Celery tasks.
+HANDLER_MODULES = [
+    "packreel.live.events",
+    "packreel.live.tasks",
+    "packreel.realtime.events",
+    "packreel.scans.events",
+    "packreel.scans.tasks",
+    "packreel.videos.tasks",
+    "packreel.workstations.events",
+]
+
+
+def create_app(settings: Settings | None = None, socket_manager: Manager | None = None) -> Flask:
+    """`settings` defaults to the environment, and `socket_manager` to the Redis message queue."""
+    settings = settings or load_settings()
+    app = Flask("packreel", static_folder=None)
+    app.config.update(
+        SETTINGS=settings,
+        MAX_CONTENT_LENGTH=MAX_MESSAGE_BYTES,
+        SQLALCHEMY_DATABASE_URI=settings.database_url,
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "pool_size": settings.database_pool_size,
+            "max_overflow": 0,
+            "pool_timeout": 5,
+            "hide_parameters": True,
+            "connect_args": {"connect_timeout": 5},
+        },
+    )
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
+    CORS(app, origins=settings.cors_origins, max_age=3600)
+    app.before_request(reject_form_body)
+    app.register_error_handler(Exception, create_error_response)
+    app.cli.add_command(create_account)
+    for module_name in BLUEPRINT_MODULES:
+        app.register_blueprint(import_module(module_name).blueprint)
+    for module_name in HANDLER_MODULES:
+        import_module(module_name)
+    init_celery(app, settings)
+    init_socketio(app, settings, socket_manager)
+    return app
+
+
+def init_socketio(app: Flask, settings: Settings, socket_manager: Manager | None) -> None:
+    channel = f"{settings.redis_key_prefix}:socketio"
+    socketio.init_app(  # type: ignore[call-arg]
+        app,
+        client_manager=socket_manager or RedisManager(settings.redis_url, channel=channel),
+        async_mode="gevent",
+        # Handles each socket's events in order.
+        async_handlers=False,
+        # Without polling, a load balancer needs no sticky sessions.
+        transports=["websocket"],
+        # The handshake carries a token and no cookie, so its origin grants nothing.
+        cors_allowed_origins="*",
+        manage_session=False,
+        max_http_buffer_size=MAX_MESSAGE_BYTES,
+        ping_interval=5,
+        ping_timeout=5,
+    )

@@ -1,0 +1,1 @@
+"""Check-in codes and the pairing of a phone with a workstation."""

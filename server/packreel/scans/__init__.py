@@ -1,0 +1,1 @@
+"""Scan events: creation, status flow, dispatch and queries."""

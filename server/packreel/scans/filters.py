@@ -1,0 +1,46 @@
+"""Translates a `ScanFilter` to SQL conditions."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+
+from packreel.accounts.calendar import get_account_time_zone, get_day_start, get_today
+from packreel.scans.codes import get_code_key, normalize_code
+from packreel.scans.models import IS_DUPLICATE, IS_MISSING_VIDEO, ScanRow
+from packreel.scans.schemas import ScanFilter
+
+# The trigram index can't serve a shorter substring.
+MIN_SUBSTRING_LENGTH = 3
+DAY_COUNTS_BY_RANGE = {"today": 1, "7d": 7}
+
+
+def build_conditions(account_id: UUID, scan_filter: ScanFilter) -> list[ColumnElement[bool]]:
+    conditions = [ScanRow.account_id == account_id, ~ScanRow.is_deleted]
+    search_key = get_code_key(normalize_code(scan_filter.q or ""))
+    if len(search_key) >= MIN_SUBSTRING_LENGTH:
+        conditions.append(ScanRow.code_key.contains(search_key, autoescape=True))
+    elif search_key:
+        conditions.append(ScanRow.code_key.startswith(search_key, autoescape=True))
+    if scan_filter.type:
+        conditions.append(ScanRow.command_type == scan_filter.type)
+    if scan_filter.workstation_id:
+        conditions.append(ScanRow.workstation_id == scan_filter.workstation_id)
+    if scan_filter.user_id:
+        conditions.append(ScanRow.user_id == scan_filter.user_id)
+    if scan_filter.dup:
+        conditions.append(IS_DUPLICATE)
+    if scan_filter.no_video:
+        conditions.append(IS_MISSING_VIDEO)
+
+    time_zone = get_account_time_zone(account_id)
+    if scan_filter.range and not search_key:
+        day_count = DAY_COUNTS_BY_RANGE[scan_filter.range]
+        first_day = get_today(time_zone) - timedelta(days=day_count - 1)
+        conditions.append(ScanRow.created_at >= get_day_start(first_day, time_zone))
+    if scan_filter.start_date:
+        conditions.append(ScanRow.created_at >= get_day_start(scan_filter.start_date, time_zone))
+    if scan_filter.end_date:
+        next_day = scan_filter.end_date + timedelta(days=1)
+        conditions.append(ScanRow.created_at < get_day_start(next_day, time_zone))
+    return conditions

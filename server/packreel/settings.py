@@ -1,0 +1,51 @@
+"""Configuration, read from environment variables."""
+
+from pathlib import Path
+from typing import Annotated
+
+from flask import current_app
+from pydantic import Field, SecretStr, ValidationError, field_validator
+from pydantic_settings import BaseSettings
+
+from packreel.live.schemas import IceServer
+
+REPOSITORY_ROOT = Path(__file__).resolve().parents[2]
+
+
+class Settings(BaseSettings):
+    secret_key: Annotated[SecretStr, Field(min_length=32)]
+    database_url: str
+    redis_url: str
+    redis_key_prefix: str = "packreel"
+    video_directory: Path
+    desktop_directory: Path = REPOSITORY_ROOT / "desktop" / "dist"
+    cors_origins: list[str] = []
+    max_video_bytes: int = 2 * 1024**3
+    database_pool_size: int = 10
+    bcrypt_rounds: int = 12
+    live_ice_servers: list[IceServer] = []
+
+    @field_validator("database_url")
+    @classmethod
+    def normalize_database_scheme(cls, url: str) -> str:
+        """Accept `postgres://`, which hosting providers issue and SQLAlchemy rejects."""
+        return url.replace("postgres://", "postgresql://", 1)
+
+    @field_validator("video_directory", "desktop_directory")
+    @classmethod
+    def resolve_directory(cls, directory: Path) -> Path:
+        return directory.resolve()
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with one line for each invalid variable."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        lines = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit("\n".join(["Invalid configuration:", *lines])) from None
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.config["SETTINGS"]
+    return settings

@@ -1,0 +1,1 @@
+"""Routes that belong to no domain: health and the desktop pages."""

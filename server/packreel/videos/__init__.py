@@ -1,0 +1,1 @@
+"""Video upload, storage and playback."""

@@ -1,0 +1,1 @@
+"""Workstations, their tokens and their presence."""
