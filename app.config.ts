@@ -93,7 +93,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-localization',
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     [

@@ -16,11 +16,15 @@ export type PhoneProtocol = {
     account: Account;
     pairing: Schemas['PairingUpdate'];
     user: User;
+    'live:answer': Schemas['LiveDescription'];
+    'live:state': Schemas['LiveSession'];
   };
   requests: {
     command: { payload: Schemas['PhoneCommand']; result: ScanEvent };
     'orders:subscribe': { payload: EmptyPayload; result: null };
     'orders:unsubscribe': { payload: EmptyPayload; result: null };
+    'live:start': { payload: Schemas['LiveDescription']; result: null };
+    'live:state': { payload: Schemas['LiveStateReport']; result: Schemas['LiveSession'] };
   };
 };
 
@@ -30,11 +34,15 @@ export type RecorderProtocol = {
     workstation: Workstation;
     account: Account;
     'check-in:used': EmptyPayload;
+    'live:start': Schemas['LiveOffer'];
+    'live:state': Schemas['LiveSession'];
   };
   requests: {
     status: { payload: Schemas['StatusReport']; result: ScanEvent };
     scan: { payload: Schemas['DesktopScanRequest']; result: ScanEvent };
     'recorder:state': { payload: Schemas['RecorderState']; result: Schemas['RecorderSession'] };
     clock: { payload: EmptyPayload; result: Schemas['ServerClock'] };
+    'live:answer': { payload: Schemas['LiveDescription']; result: null };
+    'live:state': { payload: Schemas['LiveStateReport']; result: Schemas['LiveSession'] };
   };
 };

@@ -1,8 +1,12 @@
+import { startAlertListeners } from '@/features/alerts/alertListeners';
+import { startForegroundServiceListeners } from '@/features/alerts/foregroundServiceListeners';
 import { startAuthListeners } from '@/features/auth/authListeners';
+import { startCrashUserListeners } from '@/features/auth/crashUserListeners';
 import { startActivityListeners } from '@/features/commands/activityListeners';
 import { startOutboxSender } from '@/features/commands/outboxSender';
 import { startConnectionListeners } from '@/features/connection/connectionListeners';
 import { startSynchronization } from '@/features/connection/synchronization';
+import { startLiveListeners } from '@/features/live/liveListeners';
 import { startPairingListeners } from '@/features/pairing/pairingListeners';
 import { startSettingsListeners } from '@/features/settings/settingsListeners';
 
@@ -12,8 +16,12 @@ import type { ListenerSetup } from './types';
 export const listenerSetups: ListenerSetup[] = [
   startPersistence,
   startActivityListeners,
+  startAlertListeners,
   startAuthListeners,
   startConnectionListeners,
+  startCrashUserListeners,
+  startForegroundServiceListeners,
+  startLiveListeners,
   startOutboxSender,
   startPairingListeners,
   startSettingsListeners,

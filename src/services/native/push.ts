@@ -4,7 +4,10 @@ import { i18n } from '@/i18n';
 
 import { createDesktopScanFeed } from '../push/desktopScanFeed';
 import type { NotificationPermission, PushBackend, PushService } from '../push/types';
-import { TONES, type Tone } from '../types';
+import type { Tone } from '../types';
+
+/** A scan is queued only on screen, so that tone needs no channel. */
+const CHANNEL_TONES = ['new_order', 'duplicate', 'error'] as const;
 
 function getSoundFileName(tone: Tone): string {
   return `${tone}.wav`;
@@ -19,7 +22,7 @@ function toPermission(status: Notifications.NotificationPermissionsStatus): Noti
 
 /** Android takes a notification's sound from its channel. Repeating this updates the names. */
 async function createChannels(): Promise<void> {
-  for (const tone of TONES) {
+  for (const tone of CHANNEL_TONES) {
     await Notifications.setNotificationChannelAsync(tone, {
       name: i18n.t(`alerts:channels.${tone}`),
       importance: Notifications.AndroidImportance.HIGH,

@@ -28,7 +28,7 @@ if (Platform.OS === 'android') {
   });
 
   it('updates the notice of a running service without restarting it', async () => {
-    await foregroundService.start(NOTICE);
+    void foregroundService.start(NOTICE);
     await foregroundService.start({ ...NOTICE, title: 'Paired with Desk 2' });
 
     expect(nativeModule.start).toHaveBeenCalledTimes(1);
