@@ -1,0 +1,79 @@
+import { isStorageFullError, openClipFile } from '../clips/clipFiles';
+import { Observable } from '../Observable';
+import { CaptureSession, type SessionEndReason } from './CaptureSession';
+import { ClipWriter } from './ClipWriter';
+import { Overlay } from './Overlay';
+import { loadOverlayFonts } from './overlayFonts';
+import type { OverlaySettings } from './overlayText';
+import { PacketBuffer } from './PacketBuffer';
+
+export type WriteEvent = 'first_write' | 'storage_full' | 'recorder_error';
+
+/** Runs in a worker, which the browser doesn't throttle while the window is minimized. */
+export class CaptureEngine {
+  private readonly buffer = new PacketBuffer();
+  private readonly writers = new Map<string, ClipWriter>();
+  private readonly overlay: Overlay;
+  /** Capture time of the newest packet; infinite while no session can add one. */
+  private readonly encodedUntil = new Observable(Infinity);
+  private sessionCount = 0;
+  private activeSessionId: number | null = null;
+  private hasLoadedFonts = false;
+
+  constructor(
+    overlaySettings: OverlaySettings,
+    private readonly onWriteEvent: (eventId: string, event: WriteEvent) => void,
+  ) {
+    this.overlay = new Overlay(overlaySettings);
+  }
+
+  setOverlaySettings(settings: OverlaySettings): void {
+    this.overlay.settings = settings;
+  }
+
+  /** Encodes `frames` into the buffer and the open clips until the camera or encoder stops. */
+  async runSession(
+    frames: ReadableStream<VideoFrame>,
+    bitrate: number,
+    onFirstPacket: () => void,
+  ): Promise<SessionEndReason> {
+    if (!this.hasLoadedFonts) await loadOverlayFonts();
+    this.hasLoadedFonts = true;
+    const sessionId = ++this.sessionCount;
+    const session = new CaptureSession(this.overlay, bitrate, (packet) => {
+      if (this.activeSessionId !== sessionId) onFirstPacket();
+      this.activeSessionId = sessionId;
+      const bufferedPacket = { ...packet, sessionId };
+      this.buffer.append(bufferedPacket);
+      this.writers.forEach((writer) => writer.append(bufferedPacket));
+      this.encodedUntil.set(packet.capturedAt);
+    });
+    const reason = await session.run(frames);
+    this.activeSessionId = null;
+    this.encodedUntil.set(Infinity);
+    return reason;
+  }
+
+  /** Starts a clip's packet log with the buffered footage from its pre-roll onwards. */
+  async openClip(eventId: string, scannedAt: number): Promise<void> {
+    const onError = (error: unknown): void => {
+      console.error(`Writing clip ${eventId} failed`, error);
+      this.onWriteEvent(eventId, isStorageFullError(error) ? 'storage_full' : 'recorder_error');
+    };
+    const file = await openClipFile(eventId, 'log').catch(onError);
+    if (!file) return;
+    const onFirstWrite = (): void => this.onWriteEvent(eventId, 'first_write');
+    const writer = new ClipWriter(file, { onFirstWrite, onError });
+    this.writers.set(eventId, writer);
+    this.buffer
+      .selectClipPackets(scannedAt, this.activeSessionId)
+      .forEach((packet) => writer.append(packet));
+  }
+
+  /** Closes the log once the frames up to `endsAt` have left the encoder. */
+  async closeClip(eventId: string, endsAt: number): Promise<void> {
+    await this.encodedUntil.waitUntil((time) => time >= endsAt);
+    this.writers.get(eventId)?.close();
+    this.writers.delete(eventId);
+  }
+}

@@ -1,0 +1,5 @@
+import { expose } from 'comlink';
+
+import { CaptureEngine } from './CaptureEngine';
+
+expose(CaptureEngine);

@@ -1,0 +1,5 @@
+import { expose } from 'comlink';
+
+import { writeVideo } from './writeVideo';
+
+expose(writeVideo);

@@ -1,0 +1,5 @@
+.card {
+  border: var(--size-border) solid var(--color-divider);
+  border-radius: var(--radius-card);
+  background: var(--color-surface);
+}

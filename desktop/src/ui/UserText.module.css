@@ -1,0 +1,3 @@
+.vietnamese {
+  font-family: var(--fallback-families);
+}
