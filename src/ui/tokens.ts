@@ -64,6 +64,7 @@ export const cameraColors = {
   textOnLight: '#1C211E',
   accent: '#FFD23F',
   duplicate: '#FF9F1C',
+  failure: '#B3261A',
   recording: '#E5392B',
   success: '#7FD69B',
   error: '#FF9573',

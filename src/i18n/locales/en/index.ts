@@ -12,6 +12,7 @@ import pairing from './pairing.json';
 import password from './password.json';
 import scan from './scan.json';
 import settings from './settings.json';
+import shell from './shell.json';
 import summary from './summary.json';
 
 export const shared = { common, domain, errors };
@@ -28,5 +29,6 @@ export const phone = {
   password,
   scan,
   settings,
+  shell,
   summary,
 };

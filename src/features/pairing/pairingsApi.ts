@@ -1,0 +1,18 @@
+import type { Pairing, Schemas } from '@/api/types';
+import { baseApi } from '@/store/baseApi';
+
+const pairingsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Pairings'] }).injectEndpoints({
+  endpoints: (build) => ({
+    getPairings: build.query<Pairing[], void>({
+      query: () => ({ url: '/pairings' }),
+      transformResponse: ({ items }: Schemas['PairingList']) => items,
+      providesTags: ['Pairings'],
+    }),
+    deletePairing: build.mutation<void, string>({
+      query: (pairingId) => ({ url: `/pairings/${pairingId}`, method: 'DELETE' }),
+      invalidatesTags: ['Pairings'],
+    }),
+  }),
+});
+
+export const { useGetPairingsQuery, useDeletePairingMutation } = pairingsApi;
