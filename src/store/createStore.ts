@@ -7,6 +7,7 @@ import type { PhoneProtocol } from '@/api/socketProtocol';
 import { signedOut } from '@/features/auth/actions';
 import { selectToken } from '@/features/auth/authSlice';
 import { socketConnected, socketDisconnected } from '@/features/connection/connectionSlice';
+import { LabelReader } from '@/features/scan/LabelReader';
 import type { Services } from '@/services/types';
 
 import { baseApi } from './baseApi';
@@ -37,6 +38,7 @@ export function createStore(
   const dependencies: StoreDependencies = {
     services,
     documents: createDocuments(services),
+    labelReader: new LabelReader(),
     http: createHttpClient({
       baseUrl: services.apiUrl,
       adapter: httpAdapter,

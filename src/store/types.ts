@@ -8,6 +8,7 @@ import type { AxiosInstance } from 'axios';
 
 import type { SocketClient } from '@/api/socketClient';
 import type { PhoneProtocol } from '@/api/socketProtocol';
+import type { LabelReader } from '@/features/scan/LabelReader';
 import type { Services, Unsubscribe } from '@/services/types';
 
 import type { Documents } from './documents';
@@ -19,6 +20,8 @@ export interface StoreDependencies {
   http: AxiosInstance;
   socket: SocketClient<PhoneProtocol>;
   documents: Documents;
+  /** Outlives the Scan screen, and changes on every camera read, which must not cause a render. */
+  labelReader: LabelReader;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

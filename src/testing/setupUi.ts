@@ -11,3 +11,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('expo-camera', () => jest.requireActual('./FakeCamera'));
+
+beforeEach(() => jest.requireActual('./FakeCamera').fakeCamera.reset());

@@ -1,8 +1,8 @@
+import type { CommandType } from '@/api/types';
 import { parseCode } from '@/core/code';
 import { selectUserId } from '@/features/auth/authSlice';
 import { selectIsSocketConnected } from '@/features/connection/connectionSlice';
 import { selectWorkstation } from '@/features/pairing/pairingSlice';
-import { selectCommandType } from '@/features/settings/settingsSlice';
 import type { AppThunk, RootState } from '@/store/types';
 
 import { commandAdded, scanQueued, type ScanRefusal, scanRefused } from './actions';
@@ -10,20 +10,17 @@ import { selectOpenScan, selectUnsentEntries } from './selectors';
 
 export const MAX_OUTBOX_SCAN_COUNT = 200;
 
-export type SubmitResult =
-  { isAccepted: true; eventId: string } | { isAccepted: false; reason: ScanRefusal };
-
 function selectNewEntryStatus(state: RootState): 'sending' | 'queued' {
   const isBlocked = selectUnsentEntries(state).some((entry) => entry.status === 'queued');
   return selectIsSocketConnected(state) && !isBlocked ? 'sending' : 'queued';
 }
 
-/** Puts a scan of `input`, with the current command type, in the outbox. */
-export function submitScan(input: string): AppThunk<SubmitResult> {
+/** Puts a scan of `input` in the outbox. Returns null, or the reason why it didn't. */
+export function submitScan(input: string, commandType: CommandType): AppThunk<ScanRefusal | null> {
   return (dispatch, getState, { services }) => {
-    const refuse = (reason: ScanRefusal): SubmitResult => {
+    const refuse = (reason: ScanRefusal): ScanRefusal => {
       dispatch(scanRefused({ reason }));
-      return { isAccepted: false, reason };
+      return reason;
     };
 
     const state = getState();
@@ -35,23 +32,22 @@ export function submitScan(input: string): AppThunk<SubmitResult> {
     if (!parsed.isValid) return refuse(parsed.reason);
     if (scanCount >= MAX_OUTBOX_SCAN_COUNT) return refuse('outbox_full');
 
-    const eventId = services.generateId();
     const status = selectNewEntryStatus(state);
     dispatch(
       commandAdded({
         type: 'scan',
-        eventId,
+        eventId: services.generateId(),
         userId,
         workstationId: workstation.id,
         workstationName: workstation.name,
         code: parsed.code,
-        commandType: selectCommandType(state),
+        commandType,
         createdAt: Date.now(),
         status,
       }),
     );
     if (status === 'queued') dispatch(scanQueued());
-    return { isAccepted: true, eventId };
+    return null;
   };
 }
 

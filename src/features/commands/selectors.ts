@@ -45,7 +45,7 @@ export const selectOwnNotices = createSelector(
 );
 
 /** The paired workstation's scans, newest first. */
-export const selectWorkstationScans = createSelector(
+const selectWorkstationScans = createSelector(
   [selectOwnEntries, selectTrackedScans, selectWorkstationId, selectClockOffsetMs],
   (entries, events, workstationId, clockOffsetMs): ScanView[] => {
     const stoppedIds = new Set(
@@ -76,6 +76,10 @@ export const selectWorkstationScans = createSelector(
     return [...entryViews, ...eventViews].sort((a, b) => b.scannedAt - a.scannedAt);
   },
 );
+
+export function selectLatestScan(state: RootState): ScanView | null {
+  return selectWorkstationScans(state)[0] ?? null;
+}
 
 export function hasFailed({ entry, event }: ScanView): boolean {
   return entry ? entry.status === 'rejected' : event.status === 'failed';

@@ -1,15 +1,16 @@
 import type { CommandType } from '@/api/types';
 import { parseCheckInUrl } from '@/core/checkIn';
 import { getCodeKey, normalizeCode, parseCode } from '@/core/code';
+import type { Barcode } from '@/features/scanner/barcode';
 
-import { type Barcode, isStrayBarcode } from './barcode';
+import { isStrayBarcode } from './strayBarcodes';
 
 /** The minimum time between two scans, and the time after which an unseen code is out of view. */
-export const READ_WINDOW_MS = 1500;
+const READ_WINDOW_MS = 1500;
 /** The time for which a label must be unseen before another code can be accepted. */
 const LABEL_GAP_MS = 500;
 
-/** `offer` asks the packer to confirm the code; `refuse` reports a code that can't be stored. */
+/** `offer` asks the packer to confirm the code; `refuse` is for a code that fails `parseCode`. */
 export type ReadDecision =
   { type: 'ignore' } | { type: 'accept' | 'offer' | 'refuse'; code: string };
 

@@ -14,13 +14,13 @@ import {
 export const COUNTED_COMMAND_TYPES: readonly CommandType[] = ['ship_out', 'handoff_shipping'];
 
 interface ScanState {
-  /** The latest scan made on this phone. */
-  lastEventId: string | null;
+  /** A code that the camera read but that needs the packer's confirmation. */
+  offeredCode: string | null;
   /** The scans of each counted command type since its last reset: code keys by scan id. */
   batches: Partial<Record<CommandType, Record<string, string>>>;
 }
 
-const initialState: ScanState = { lastEventId: null, batches: {} };
+const initialState: ScanState = { offeredCode: null, batches: {} };
 
 function removeFromBatches({ batches }: ScanState, eventId: string): void {
   for (const batch of Object.values(batches)) delete batch[eventId];
@@ -30,6 +30,12 @@ export const scanSlice = createSlice({
   name: 'scan',
   initialState,
   reducers: {
+    codeOffered(state, { payload: code }: PayloadAction<string>) {
+      state.offeredCode = code;
+    },
+    offerDismissed(state) {
+      state.offeredCode = null;
+    },
     parcelCountReset(state, { payload: commandType }: PayloadAction<CommandType>) {
       delete state.batches[commandType];
     },
@@ -38,7 +44,7 @@ export const scanSlice = createSlice({
     builder
       .addCase(commandAdded, (state, { payload: entry }) => {
         if (entry.type !== 'scan') return;
-        state.lastEventId = entry.eventId;
+        state.offeredCode = null;
         if (!COUNTED_COMMAND_TYPES.includes(entry.commandType)) return;
         (state.batches[entry.commandType] ??= {})[entry.eventId] = getCodeKey(entry.code);
       })
@@ -54,12 +60,12 @@ export const scanSlice = createSlice({
       .addCase(signedOut, () => initialState);
   },
   selectors: {
-    selectLastEventId: (state) => state.lastEventId,
+    selectOfferedCode: (state) => state.offeredCode,
     selectParcelCount: (state, commandType: CommandType) =>
       new Set(Object.values(state.batches[commandType] ?? {})).size,
   },
 });
 
-export const { parcelCountReset } = scanSlice.actions;
+export const { codeOffered, offerDismissed, parcelCountReset } = scanSlice.actions;
 
-export const { selectLastEventId, selectParcelCount } = scanSlice.selectors;
+export const { selectOfferedCode, selectParcelCount } = scanSlice.selectors;

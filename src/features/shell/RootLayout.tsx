@@ -4,6 +4,7 @@ import { useLayoutEffect, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { AlertEffects } from '@/features/alerts/AlertEffects';
+import { FailureAnnouncer } from '@/features/commands/FailureAnnouncer';
 import { selectLanguage } from '@/features/settings/settingsSlice';
 import { i18n } from '@/i18n';
 import { useAppSelector } from '@/store/hooks';
@@ -29,6 +30,7 @@ export function RootLayout(): ReactElement | null {
       <StatusBar style="auto" />
       <ToastProvider>
         <RootNavigator />
+        <FailureAnnouncer />
         <AlertEffects />
       </ToastProvider>
     </ThemeProvider>
