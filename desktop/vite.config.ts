@@ -4,8 +4,6 @@ import path from 'node:path';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
-import { tokensCssPlugin } from './tokensCssPlugin.ts';
-
 const root = import.meta.dirname;
 const pages = globSync(['index.html', '*/index.html'], { cwd: root, exclude: ['dist'] });
 
@@ -14,7 +12,6 @@ export default defineConfig({
   resolve: { alias: { '@': path.resolve(root, '../src') } },
   plugins: [
     react(),
-    tokensCssPlugin(),
     // Caches the recorder, so that it starts while the server is down. Other pages need the server.
     VitePWA({
       injectRegister: false,

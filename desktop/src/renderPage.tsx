@@ -5,8 +5,6 @@ import '@fontsource/be-vietnam-pro/600.css';
 import '@fontsource/be-vietnam-pro/700.css';
 import '@fontsource/noto-sans-myanmar/400.css';
 import '@fontsource/noto-sans-myanmar/600.css';
-// eslint-disable-next-line import/no-unresolved -- tokensCssPlugin.ts generates this module.
-import 'virtual:tokens.css';
 import './ui/global.css';
 
 import { StrictMode, type ReactNode } from 'react';
@@ -14,11 +12,13 @@ import { createRoot } from 'react-dom/client';
 import { I18nextProvider } from 'react-i18next';
 
 import { i18n } from './i18n';
+import { applyTokens } from './ui/applyTokens';
 
 /** Renders `page` into `#root` with the fonts, tokens and translations. Each entry calls it once. */
 export function renderPage(page: ReactNode): void {
   const container = document.getElementById('root');
   if (!container) throw new Error('document has no element with id "root"');
+  applyTokens();
   createRoot(container).render(
     <StrictMode>
       <I18nextProvider i18n={i18n}>{page}</I18nextProvider>

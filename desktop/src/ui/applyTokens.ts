@@ -1,5 +1,3 @@
-import type { Plugin } from 'vite';
-
 import {
   cameraColors,
   floatingShadow,
@@ -9,17 +7,13 @@ import {
   spacing,
   typeScale,
   type TextMetrics,
-} from '../src/ui/tokens.ts';
+} from '@/ui/tokens';
 
-const MODULE_ID = 'virtual:tokens.css';
-
-/** Provides the design tokens as CSS variables, such as `--color-text-primary` and `--space-lg`. */
-export function tokensCssPlugin(): Plugin {
-  return {
-    name: 'tokens-css',
-    resolveId: (id) => (id === MODULE_ID ? id : null),
-    load: (id) => (id === MODULE_ID ? renderTokensCss() : null),
-  };
+/** Declares the design tokens as CSS variables, such as `--color-text-primary` and `--space-lg`. */
+export function applyTokens(): void {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(renderTokensCss());
+  document.adoptedStyleSheets = [styleSheet];
 }
 
 function renderTokensCss(): string {
