@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useReducedMotion } from './accessibility';
@@ -21,6 +21,9 @@ export function Overlay({ isVisible, onClose, position, children }: OverlayProps
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
 
+  // A tap that is meant to hide the keyboard must not discard what was typed.
+  const handleBackdropPress = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
+
   return (
     <Modal
       visible={isVisible}
@@ -31,7 +34,12 @@ export function Overlay({ isVisible, onClose, position, children }: OverlayProps
       navigationBarTranslucent
     >
       <KeyboardAvoider style={{ backgroundColor: colors.backdrop }}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={handleBackdropPress}
+          style={StyleSheet.absoluteFill}
+        />
         <View
           onAccessibilityEscape={onClose}
           style={[styles.content, styles[position], { paddingTop: insets.top + spacing.xl }]}

@@ -6,9 +6,10 @@ import { selectIsSupervisor, selectUser } from '@/features/auth/authSlice';
 import { selectIsPaired } from '@/features/pairing/pairingSlice';
 import { useAppSelector } from '@/store/hooks';
 
-function getEntryRoute(user: User | null): 'sign-in' | 'change-password' | '(tabs)' {
+function getEntryRoute(user: User | null, isPaired: boolean): string {
   if (!user) return 'sign-in';
-  return user.mustChangePassword ? 'change-password' : '(tabs)';
+  if (user.mustChangePassword) return 'change-password';
+  return isPaired ? '(tabs)' : 'check-in';
 }
 
 /** Decides who can open each route. A route that isn't listed here is open to everyone. */
@@ -16,8 +17,8 @@ export function RootNavigator(): ReactElement {
   const user = useAppSelector(selectUser);
   const isSupervisor = useAppSelector(selectIsSupervisor);
   const isPaired = useAppSelector(selectIsPaired);
-  const entryRoute = getEntryRoute(user);
-  const hasAccess = entryRoute === '(tabs)';
+  const entryRoute = getEntryRoute(user, isPaired);
+  const hasAccess = user !== null && !user.mustChangePassword;
 
   return (
     <Stack screenOptions={{ headerShown: false }}>
@@ -26,10 +27,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="check-in" />
         <Stack.Screen name="order" />
       </Stack.Protected>
-      <Stack.Protected
-        guard={hasAccess && isPaired}
-        redirectTo={hasAccess ? 'check-in' : entryRoute}
-      >
+      <Stack.Protected guard={hasAccess && isPaired} redirectTo={entryRoute}>
         <Stack.Screen name="scan" options={{ animation: 'fade' }} />
       </Stack.Protected>
       <Stack.Protected guard={hasAccess && isSupervisor} redirectTo={entryRoute}>
