@@ -1,4 +1,15 @@
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  type NotificationPermissionsStatus,
+  type NotificationResponse,
+  requestPermissionsAsync,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+} from 'expo-notifications';
 
 import { i18n } from '@/i18n';
 
@@ -13,7 +24,7 @@ function getSoundFileName(tone: Tone): string {
   return `${tone}.wav`;
 }
 
-function toPermission(status: Notifications.NotificationPermissionsStatus): NotificationPermission {
+function toPermission(status: NotificationPermissionsStatus): NotificationPermission {
   if (status.granted) {
     return 'granted';
   }
@@ -23,9 +34,9 @@ function toPermission(status: Notifications.NotificationPermissionsStatus): Noti
 /** Android takes a notification's sound from its channel. Repeating this updates the names. */
 async function createChannels(): Promise<void> {
   for (const tone of CHANNEL_TONES) {
-    await Notifications.setNotificationChannelAsync(tone, {
+    await setNotificationChannelAsync(tone, {
       name: i18n.t(`alerts:channels.${tone}`),
-      importance: Notifications.AndroidImportance.HIGH,
+      importance: AndroidImportance.HIGH,
       sound: getSoundFileName(tone),
       // A channel's vibration is immutable, so the app vibrates by itself, as Settings allow.
       enableVibrate: false,
@@ -45,28 +56,28 @@ export function createPushService(backend: PushBackend): PushService {
     onMessage: feed.onMessage,
 
     onOpen(handler) {
-      const openResponse = (response: Notifications.NotificationResponse | null): void => {
+      const openResponse = (response: NotificationResponse | null): void => {
         const scanId = response?.notification.request.content.data?.scanId;
         if (typeof scanId === 'string') {
           // Android can recreate the app's root in the same process, which would open it again.
-          Notifications.clearLastNotificationResponse();
+          clearLastNotificationResponse();
           handler(scanId);
         }
       };
-      const subscription = Notifications.addNotificationResponseReceivedListener(openResponse);
-      openResponse(Notifications.getLastNotificationResponse());
+      const subscription = addNotificationResponseReceivedListener(openResponse);
+      openResponse(getLastNotificationResponse());
       return () => subscription.remove();
     },
 
     async present({ scanId, title, body, tone, hasSound }) {
-      await Notifications.scheduleNotificationAsync({
+      await scheduleNotificationAsync({
         identifier: scanId ?? undefined,
         content: { title, body, data: { scanId }, sound: hasSound && getSoundFileName(tone) },
         trigger: { channelId: tone },
       });
     },
 
-    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
-    requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
+    getPermission: async () => toPermission(await getPermissionsAsync()),
+    requestPermission: async () => toPermission(await requestPermissionsAsync()),
   };
 }

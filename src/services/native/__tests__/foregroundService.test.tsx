@@ -8,7 +8,7 @@ const nativeModule = {
   removeListeners: jest.fn(),
 };
 NativeModules.RNBackgroundActions = nativeModule;
-const { foregroundService } = require('../foregroundService');
+const { foregroundService } = jest.requireActual('../foregroundService');
 
 const NOTICE = { title: 'Paired with Desk 1', body: 'Listening' };
 
