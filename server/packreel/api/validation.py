@@ -11,6 +11,8 @@ from werkzeug.exceptions import UnsupportedMediaType
 
 from packreel.api.errors import ErrorResponse
 
+FORM_MIMETYPES = ("application/x-www-form-urlencoded", "multipart/form-data")
+
 Route = TypeVar("Route", bound=Callable[..., Any])
 
 
@@ -57,5 +59,7 @@ def document_file_response(mimetype: str) -> Callable[[Route], Route]:
 
 def reject_form_body() -> None:
     """SpecTree skips JSON validation for a form body, and would pass None to the route."""
-    if request.mimetype in ("application/x-www-form-urlencoded", "multipart/form-data"):
+    route = flask.current_app.view_functions.get(request.endpoint or "")
+    expects_json = "json" in getattr(route, "__annotations__", {})
+    if expects_json and request.mimetype in FORM_MIMETYPES:
         raise UnsupportedMediaType(f"Content-Type {request.mimetype} is not supported")
