@@ -1,3 +1,5 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import {
   EncodedPacket,
   EncodedVideoPacketSource,
@@ -11,6 +13,8 @@ import { H264_CODEC } from '../capture/quality';
 import { openClipFile, writeBytes } from './clipFiles';
 import { cutClip, type Cut } from './cut';
 import { readEntryData, readLogEntries, type LogEntry, type LogFile } from './packetLog';
+
+const HASH_BLOCK_SIZE = 1024 * 1024;
 
 export interface WrittenVideo {
   durationMs: number;
@@ -36,7 +40,7 @@ export async function writeVideo(
     video.truncate(0);
     await muxMp4(log, cut, video);
     video.flush();
-    return { durationMs: cut.durationMs, hasGap: cut.hasGap, sha256: await hashFile(video) };
+    return { durationMs: cut.durationMs, hasGap: cut.hasGap, sha256: hashFile(video) };
   } catch (error) {
     // Frees the space for the clip that is recording; the log still holds the footage.
     video?.truncate(0);
@@ -73,9 +77,13 @@ async function muxMp4(
   await output.finalize();
 }
 
-async function hashFile(file: FileSystemSyncAccessHandle): Promise<string> {
-  const bytes = new Uint8Array(file.getSize());
-  file.read(bytes, { at: 0 });
-  const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
-  return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
+/** Hashes in blocks; `crypto.subtle` would need the whole file in memory. */
+function hashFile(file: FileSystemSyncAccessHandle): string {
+  const hash = sha256.create();
+  const block = new Uint8Array(HASH_BLOCK_SIZE);
+  const size = file.getSize();
+  for (let offset = 0; offset < size; offset += HASH_BLOCK_SIZE) {
+    hash.update(block.subarray(0, file.read(block, { at: offset })));
+  }
+  return bytesToHex(hash.digest());
 }
