@@ -36,7 +36,8 @@ function getChanges(state: RootState, scans: ScanEvent[]): ScanChange[] {
       ({ type, eventId }) => type === 'scan' && eventId === incoming.id,
     );
     const scan = mergeScan(previous, incoming);
-    const isRelevant = previous || entry || scan.workstationId === workstationId;
+    const hasNotice = state.notices.some(({ eventId }) => eventId === incoming.id);
+    const isRelevant = previous || entry || hasNotice || scan.workstationId === workstationId;
     return isRelevant && scan !== previous ? [{ scan, previous, entry }] : [];
   });
 }
