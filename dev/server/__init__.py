@@ -1,0 +1,1 @@
+"""Development data. Run from the repository root with `server/` on PYTHONPATH."""

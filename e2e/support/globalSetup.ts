@@ -1,0 +1,6 @@
+import { buildDesktop, buildPreview } from '../../dev/stack/builds';
+
+export default function buildClients(): void {
+  buildDesktop();
+  buildPreview();
+}
