@@ -7,11 +7,7 @@ import type { RecorderProtocol } from '@/api/socketProtocol';
 import type { CommandType, RecorderCommand, Schemas, WorkstationFault } from '@/api/types';
 
 import { waitUntil } from '../stack/waitUntil';
-import {
-  createApiClient,
-  createCheckInCode,
-  type WorkstationCredentials,
-} from '../stack/Warehouse';
+import { createApiClient, createCheckInCode } from '../stack/Warehouse';
 
 const HEARTBEAT_INTERVAL_MS = 30_000;
 const RETRY_DELAY_MS = 200;
@@ -39,7 +35,7 @@ export class FakeRecorder {
 
   constructor(
     private readonly url: string,
-    readonly credentials: WorkstationCredentials,
+    readonly credentials: { token: string },
     public options: FakeRecorderOptions = {},
   ) {
     this.socket = createSocketClient<RecorderProtocol>({
