@@ -7,6 +7,7 @@ import { startOutboxSender } from '@/features/commands/outboxSender';
 import { startConnectionListeners } from '@/features/connection/connectionListeners';
 import { startSynchronization } from '@/features/connection/synchronization';
 import { startLiveListeners } from '@/features/live/liveListeners';
+import { startOrdersListeners } from '@/features/orders/ordersListeners';
 import { startPairingListeners } from '@/features/pairing/pairingListeners';
 import { startSettingsListeners } from '@/features/settings/settingsListeners';
 
@@ -22,6 +23,7 @@ export const listenerSetups: ListenerSetup[] = [
   startCrashUserListeners,
   startForegroundServiceListeners,
   startLiveListeners,
+  startOrdersListeners,
   startOutboxSender,
   startPairingListeners,
   startSettingsListeners,

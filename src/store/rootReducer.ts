@@ -7,6 +7,7 @@ import { noticesSlice } from '@/features/commands/noticesSlice';
 import { outboxSlice } from '@/features/commands/outboxSlice';
 import { connectionSlice } from '@/features/connection/connectionSlice';
 import { liveSlice } from '@/features/live/liveSlice';
+import { ordersSlice } from '@/features/orders/ordersSlice';
 import { pairingSlice } from '@/features/pairing/pairingSlice';
 import { scanSlice } from '@/features/scan/scanSlice';
 import { settingsSlice } from '@/features/settings/settingsSlice';
@@ -21,6 +22,7 @@ export const rootReducer = combineSlices(
   connectionSlice,
   liveSlice,
   noticesSlice,
+  ordersSlice,
   outboxSlice,
   pairingSlice,
   scanSlice,

@@ -1,3 +1,4 @@
+import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -12,5 +13,6 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-camera', () => jest.requireActual('./FakeCamera'));
+jest.mock('expo-video', () => jest.requireActual('./FakeVideo'));
 
 beforeEach(() => jest.requireActual('./FakeCamera').fakeCamera.reset());

@@ -1,0 +1,1 @@
+export { FindOrderScreen as default } from '@/features/orders/FindOrderScreen';
