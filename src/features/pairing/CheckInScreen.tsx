@@ -1,11 +1,12 @@
 import { useRouter } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import ListVideo from 'lucide-react-native/icons/list-video';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Settings from 'lucide-react-native/icons/settings';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +17,7 @@ import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { ButtonRow } from '@/ui/ButtonRow';
 import { Text } from '@/ui/Text';
-import { cameraColors, radius, spacing } from '@/ui/tokens';
+import { cameraColors, radius, sizes, spacing } from '@/ui/tokens';
 
 import { CheckInCodeSheet } from './CheckInCodeSheet';
 import { selectIsPaired } from './pairingSlice';
@@ -61,13 +62,11 @@ export function CheckInScreen(): ReactElement {
     );
   }
 
-  function renderStatus(): ReactElement | null {
-    if (isPending)
-      return <Banner isOnCamera tone="neutral" icon={QrCode} title={t('checkIn.pending')} />;
-    if (isOffline) return <Banner isOnCamera icon={WifiOff} title={t('common:noConnection')} />;
-    if (errorMessage)
-      return <Banner isOnCamera tone="error" icon={CircleAlert} title={errorMessage} />;
-    return null;
+  function getStatus(): Pick<ComponentProps<typeof Banner>, 'tone' | 'icon' | 'title'> {
+    if (isPending) return { tone: 'neutral', icon: Hourglass, title: t('checkIn.pending') };
+    if (isOffline) return { tone: 'warning', icon: WifiOff, title: t('common:noConnection') };
+    if (errorMessage) return { tone: 'error', icon: CircleAlert, title: errorMessage };
+    return { tone: 'neutral', icon: QrCode, title: t('checkIn.instructions') };
   }
 
   return (
@@ -76,13 +75,10 @@ export function CheckInScreen(): ReactElement {
         target="qr"
         hasBack={isPaired}
         onBarcode={isTyping ? undefined : readBarcode}
-        aboveFrame={
-          <View style={styles.instructions}>
-            <Text variant="title" role="heading" align="center" style={styles.text}>
+        header={
+          <View style={styles.titlePill}>
+            <Text variant="heading" role="heading" align="center" style={styles.title}>
               {t('checkIn.title')}
-            </Text>
-            <Text variant="secondary" align="center" style={styles.text}>
-              {t('checkIn.instructions')}
             </Text>
           </View>
         }
@@ -93,7 +89,7 @@ export function CheckInScreen(): ReactElement {
           actions: renderActions('secondary'),
         }}
       >
-        {renderStatus()}
+        <Banner isOnCamera {...getStatus()} />
       </Scanner>
       <CheckInCodeSheet isVisible={isTyping} onClose={() => setIsTyping(false)} />
     </>
@@ -102,12 +98,12 @@ export function CheckInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   // The camera points at a bright monitor, on which bare white text would disappear.
-  instructions: {
-    alignSelf: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    backgroundColor: cameraColors.panel,
-    borderRadius: radius.card,
+  titlePill: {
+    justifyContent: 'center',
+    minHeight: sizes.cameraTouchTarget,
+    paddingHorizontal: spacing.xl,
+    backgroundColor: cameraColors.control,
+    borderRadius: radius.pill,
   },
-  text: { color: cameraColors.text },
+  title: { color: cameraColors.text },
 });

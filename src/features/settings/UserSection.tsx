@@ -11,6 +11,7 @@ import { useAppSelector } from '@/store/hooks';
 import { RowGroup } from '@/ui/Card';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
 
 export function UserSection(): ReactElement | null {
   const { t } = useTranslation(['settings', 'common']);
@@ -22,11 +23,11 @@ export function UserSection(): ReactElement | null {
   return (
     <Section title={t('signedIn')}>
       <RowGroup>
-        <Row
-          icon={CircleUser}
-          title={user.displayName}
-          subtitle={`${t(`common:roles.${user.role}`)} · ${user.email}`}
-        />
+        <Row icon={CircleUser} title={user.displayName} subtitle={t(`common:roles.${user.role}`)}>
+          <Text variant="caption" color="textSecondary">
+            {user.email}
+          </Text>
+        </Row>
         <Row
           icon={KeyRound}
           title={t('changePassword')}
