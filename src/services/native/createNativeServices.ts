@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
+import * as Notifications from 'expo-notifications';
 
 import type { Services } from '../types';
 import { getApiUrl } from './apiUrl';
@@ -30,7 +31,7 @@ export function createNativeServices(): Services {
     device: getDeviceInfo(),
     sounds: createSoundPlayer(),
     vibrator,
-    createPushService,
+    createPushService: (backend) => createPushService(Notifications, backend),
     foregroundService,
     systemSettings: { open: openSettings },
     clipboard: { copyText: async (text) => void (await setStringAsync(text)) },

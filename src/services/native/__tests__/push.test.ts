@@ -1,11 +1,9 @@
-import * as Notifications from 'expo-notifications';
-
 import { buildScan } from '@/testing/fixtures';
 
 import { createEmitter } from '../../createEmitter';
 import { createPushService } from '../push';
 
-jest.mock('expo-notifications', () => ({
+const Notifications = {
   AndroidImportance: { HIGH: 6 },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -13,11 +11,11 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
-}));
+};
 
 const NOTIFICATION = { scanId: 'scan-1', title: 'Title', body: 'Body', tone: 'duplicate' };
 const scans = createEmitter();
-const push = createPushService({
+const push = createPushService(Notifications, {
   fetchPairedWorkstationId: async () => 'workstation-1',
   onScan: scans.subscribe,
 });
