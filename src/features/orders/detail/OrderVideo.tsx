@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 
-import type { ScanDetail, Video } from '@/api/types';
+import type { PlayableScan } from '@/features/claims/playableScan';
+import { VideoActions } from '@/features/claims/VideoActions';
 
 import { usePlayback } from './usePlayback';
 import { VideoFrame } from './VideoFrame';
 
-interface OrderVideoProps {
-  scan: ScanDetail;
-  video: Video;
-  /** The video's signed URL, relative to the server's address. */
-  path: string;
-}
-
-export function OrderVideo({ scan, video, path }: OrderVideoProps): ReactElement {
-  const playback = usePlayback(scan.id, path);
-  return <VideoFrame scan={scan} video={video} playback={playback} />;
+export function OrderVideo({ scan }: { scan: PlayableScan }): ReactElement {
+  const playback = usePlayback(scan.id, scan.video.url);
+  return (
+    <>
+      <VideoFrame scan={scan} playback={playback} />
+      <VideoActions scan={scan} player={playback.player} />
+    </>
+  );
 }

@@ -7,6 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { toApiError } from '@/api/errors';
 import type { ScanDetail } from '@/api/types';
 import { selectUserId } from '@/features/auth/authSlice';
+import { isPlayable } from '@/features/claims/playableScan';
+import { RetentionSection } from '@/features/claims/RetentionSection';
 import { receiveScans } from '@/features/commands/receiveScans';
 import { QueryContent } from '@/features/shell/QueryContent';
 import { Screen } from '@/features/shell/Screen';
@@ -80,13 +82,14 @@ function ScanSections({ scan }: { scan: ScanDetail }): ReactElement {
           message={t('video.partial')}
         />
       )}
-      {scan.video?.url ? (
-        <OrderVideo scan={scan} video={scan.video} path={scan.video.url} />
+      {isPlayable(scan) ? (
+        <OrderVideo scan={scan} />
       ) : (
         <VideoPlaceholder order={scan} deletedAt={scan.video?.deletedAt} />
       )}
       <Occurrences scan={scan} />
       <Timeline scan={scan} />
+      {isPlayable(scan) && <RetentionSection scan={scan} />}
       {scan.status === 'pending' && scan.userId === userId && (
         <DeleteScanButton code={scan.code} deleteScan={deleteScan} />
       )}

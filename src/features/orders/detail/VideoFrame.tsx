@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ScanDetail, Video } from '@/api/types';
+import type { PlayableScan } from '@/features/claims/playableScan';
 import { formatDuration } from '@/i18n/formatDuration';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
@@ -21,14 +21,14 @@ const PLAY_BUTTON_SIZE = 64;
 const FULLSCREEN_OPTIONS = { enable: true, orientation: 'landscape' } as const;
 
 interface VideoFrameProps {
-  scan: ScanDetail;
-  video: Video;
+  scan: PlayableScan;
   playback: Playback;
 }
 
 /** A poster, and then the system's player with its seeking, speed and full-screen controls. */
-export function VideoFrame({ scan, video, playback }: VideoFrameProps): ReactElement {
+export function VideoFrame({ scan, playback }: VideoFrameProps): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
+  const { video } = scan;
   const duration = formatDuration(scan.videoDurationSec ?? video.durationSec);
 
   return (

@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@/api/getErrorMessage';
+import { ActionDialog } from '@/features/shell/ActionDialog';
+import { Button } from '@/ui/Button';
+import { ErrorText } from '@/ui/ErrorText';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { TextField } from '@/ui/TextField';
+
+import { useHoldVideoMutation, useReleaseHoldMutation } from './claimsApi';
+import type { PlayableScan } from './playableScan';
+
+const MAX_NOTE_LENGTH = 500;
+
+interface HoldSheetProps {
+  scan: PlayableScan;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+/** Sets, edits or releases a hold. An unsaved note survives closing the sheet. */
+export function HoldSheet({ scan, isVisible, onClose }: HoldSheetProps): ReactElement {
+  const { t, i18n } = useTranslation(['claims', 'common']);
+  const [holdVideo, { error, isLoading }] = useHoldVideoMutation();
+  const [releaseHold] = useReleaseHoldMutation();
+  const [draftNote, setDraftNote] = useState<string | null>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { hold } = scan.video;
+  const note = draftNote ?? hold?.note ?? '';
+
+  function finishEditing(): void {
+    setDraftNote(null);
+    onClose();
+  }
+
+  async function saveHold(): Promise<void> {
+    const result = await holdVideo({ scan, note });
+    if (!result.error) finishEditing();
+  }
+
+  async function release(): Promise<void> {
+    await releaseHold({ scan }).unwrap();
+    finishEditing();
+  }
+
+  return (
+    <Sheet isVisible={isVisible} title={t(hold ? 'hold.active' : 'hold.title')} onClose={onClose}>
+      <Text variant="secondary" color="textSecondary">
+        {t('hold.message')}
+      </Text>
+      <TextField
+        label={t('hold.note')}
+        placeholder={t('hold.notePlaceholder')}
+        value={note}
+        onChangeText={setDraftNote}
+        maxLength={MAX_NOTE_LENGTH}
+        multiline
+      />
+      {error ? <ErrorText message={getErrorMessage(error, i18n)} /> : null}
+      <Button
+        label={t(hold ? 'common:save' : 'hold.submit')}
+        isLoading={isLoading}
+        onPress={saveHold}
+      />
+      {hold && (
+        <Button
+          label={t('hold.release')}
+          variant="destructive"
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
+      {isConfirming && (
+        <ActionDialog
+          title={t('hold.releaseTitle')}
+          message={t('hold.releaseMessage')}
+          confirmLabel={t('hold.release')}
+          action={release}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,75 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { StorageUsage } from '@/api/types';
+import { selectAccount } from '@/features/auth/authSlice';
+import { formatBytes } from '@/i18n/formatBytes';
+import { useAppSelector } from '@/store/hooks';
+import { Banner } from '@/ui/Banner';
+import { Card } from '@/ui/Card';
+import { ErrorText } from '@/ui/ErrorText';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+
+/** Further ahead, an estimate from one week's uploads says nothing. */
+const MAX_ESTIMATE_DAYS = 365;
+
+interface StorageSectionProps {
+  query: { data?: StorageUsage; isError: boolean };
+}
+
+export function StorageSection({ query }: StorageSectionProps): ReactElement | null {
+  const { t } = useTranslation('summary');
+  if (!query.data && !query.isError) return null;
+  return (
+    <Section title={t('storage.title')}>
+      {query.data ? (
+        <StorageCard usage={query.data} />
+      ) : (
+        <ErrorText message={t('storage.loadFailed')} />
+      )}
+    </Section>
+  );
+}
+
+function StorageCard({ usage }: { usage: StorageUsage }): ReactElement {
+  const { t } = useTranslation('summary');
+  const retentionDays = useAppSelector(selectAccount)?.retentionDays;
+  const { usedBytes, freeBytes, videoCount, daysRemaining, isLow } = usage;
+  const usedText = t('storage.used', { size: formatBytes(usedBytes), count: videoCount });
+  const free = formatBytes(freeBytes);
+
+  function describeOutlook(): string {
+    if (daysRemaining === null) return t('storage.free', { free });
+    if (daysRemaining > MAX_ESTIMATE_DAYS) return t('storage.overOneYear', { free });
+    return t('storage.daysRemaining', { free, count: daysRemaining });
+  }
+
+  return (
+    <>
+      {isLow && (
+        <Banner
+          icon={TriangleAlert}
+          title={t('storage.lowTitle')}
+          message={t('storage.lowMessage')}
+        />
+      )}
+      <Card>
+        <Text variant="rowTitle">{usedText}</Text>
+        <ProgressBar
+          fraction={usedBytes / (usedBytes + freeBytes || 1)}
+          label={usedText}
+          isWarning={isLow}
+        />
+        <Text variant="secondary">{describeOutlook()}</Text>
+        <Text variant="secondary" color="textSecondary">
+          {retentionDays
+            ? t('storage.retention', { count: retentionDays })
+            : t('storage.noRetention')}
+        </Text>
+      </Card>
+    </>
+  );
+}
