@@ -7,12 +7,18 @@ from flask import Flask
 from flask_cors import CORS
 from flask_migrate import Migrate
 from socketio import Manager, RedisManager
+from werkzeug.middleware.proxy_fix import ProxyFix
 
 from packreel.accounts.commands import create_account
 from packreel.api.error_handling import create_error_response
+from packreel.api.request_log import finish_request_log, start_request_log
+from packreel.api.security_headers import add_security_headers
 from packreel.api.validation import reject_form_body
+from packreel.auth.commands import reset_password
+from packreel.auth.throttling import init_throttling
 from packreel.database import db
 from packreel.jobs import init_celery
+from packreel.mail.delivery import init_mail
 from packreel.realtime.server import socketio
 from packreel.settings import Settings, load_settings
 
@@ -21,22 +27,31 @@ MIGRATIONS_DIRECTORY = Path(__file__).resolve().parents[1] / "migrations"
 
 BLUEPRINT_MODULES = [
     "packreel.accounts.routes",
+    "packreel.auth.password_routes",
     "packreel.auth.routes",
+    "packreel.exports.routes",
     "packreel.live.routes",
     "packreel.pairings.routes",
+    "packreel.reports.routes",
     "packreel.scans.routes",
+    "packreel.shares.routes",
     "packreel.system.desktop",
     "packreel.system.health",
+    "packreel.team.routes",
     "packreel.videos.routes",
     "packreel.workstations.routes",
 ]
 # Importing these registers their socket handlers and Celery tasks.
 HANDLER_MODULES = [
+    "packreel.exports.tasks",
     "packreel.live.events",
     "packreel.live.tasks",
+    "packreel.mail.tasks",
     "packreel.realtime.events",
     "packreel.scans.events",
     "packreel.scans.tasks",
+    "packreel.shares.tasks",
+    "packreel.system.tasks",
     "packreel.videos.tasks",
     "packreel.workstations.events",
 ]
@@ -45,7 +60,7 @@ HANDLER_MODULES = [
 def create_app(settings: Settings | None = None, socket_manager: Manager | None = None) -> Flask:
     """`settings` defaults to the environment, and `socket_manager` to the Redis message queue."""
     settings = settings or load_settings()
-    app = Flask("packreel", static_folder=None)
+    app = Flask("packreel", static_folder=None, template_folder="mail/templates")
     app.config.update(
         SETTINGS=settings,
         MAX_CONTENT_LENGTH=MAX_MESSAGE_BYTES,
@@ -60,10 +75,10 @@ def create_app(settings: Settings | None = None, socket_manager: Manager | None 
     )
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
-    CORS(app, origins=settings.cors_origins, max_age=3600)
-    app.before_request(reject_form_body)
-    app.register_error_handler(Exception, create_error_response)
+    init_request_handling(app, settings)
+    init_mail(app, settings)
     app.cli.add_command(create_account)
+    app.cli.add_command(reset_password)
     for module_name in BLUEPRINT_MODULES:
         app.register_blueprint(import_module(module_name).blueprint)
     for module_name in HANDLER_MODULES:
@@ -71,6 +86,22 @@ def create_app(settings: Settings | None = None, socket_manager: Manager | None 
     init_celery(app, settings)
     init_socketio(app, settings, socket_manager)
     return app
+
+
+def init_request_handling(app: Flask, settings: Settings) -> None:
+    trust_proxies(app, settings.trusted_proxy_count)
+    app.before_request(start_request_log)
+    app.before_request(reject_form_body)
+    app.after_request(finish_request_log)
+    app.after_request(add_security_headers)
+    app.register_error_handler(Exception, create_error_response)
+    CORS(app, origins=settings.cors_origins, max_age=3600)
+    init_throttling(app, settings)
+
+
+def trust_proxies(app: Flask, proxy_count: int) -> None:
+    """Take the client's address and scheme from the last `proxy_count` forwarded values."""
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
 
 
 def init_socketio(app: Flask, settings: Settings, socket_manager: Manager | None) -> None:

@@ -4,6 +4,7 @@ import logging
 from typing import Any
 
 from celery import Celery, Task
+from celery.schedules import crontab
 from flask import Flask
 from kombu.exceptions import OperationalError
 
@@ -20,6 +21,39 @@ SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "packreel.scans.tasks.sweep_scans",
         "schedule": 0.5,
         "options": {"queue": REALTIME_QUEUE, "expires": 5},
+    },
+    "delete-expired-credentials": {
+        "task": "packreel.system.tasks.delete_expired_credentials",
+        "schedule": crontab(minute="*/10"),
+    },
+    "delete-abandoned-files": {
+        "task": "packreel.system.tasks.delete_abandoned_files",
+        "schedule": crontab(minute="20"),
+    },
+    "recover-exports": {
+        "task": "packreel.exports.tasks.recover_exports",
+        "schedule": 15,
+        "options": {"expires": 15},
+    },
+    "delete-old-exports": {
+        "task": "packreel.exports.tasks.delete_old_exports",
+        "schedule": crontab(minute="25"),
+    },
+    "delete-expired-links": {
+        "task": "packreel.shares.tasks.delete_expired_links",
+        "schedule": crontab(minute="30"),
+    },
+    "delete-expired-videos": {
+        "task": "packreel.videos.tasks.delete_expired_videos",
+        "schedule": crontab(minute="35"),
+    },
+    "create-missed-thumbnails": {
+        "task": "packreel.videos.tasks.create_missed_thumbnails",
+        "schedule": crontab(minute="*/15"),
+    },
+    "schedule-daily-notices": {
+        "task": "packreel.mail.tasks.schedule_daily_notices",
+        "schedule": crontab(minute="*/15"),
     },
     "expire-live-sessions": {
         "task": "packreel.live.tasks.expire_live_sessions",
@@ -50,9 +84,11 @@ def init_celery(app: Flask, settings: Settings) -> None:
     app.extensions["celery"] = celery
 
 
-def enqueue_task(task: "Task[..., None]", *arguments: object) -> None:
-    """Enqueue follow-up work for a committed change, which stands even if Redis is down."""
+def enqueue_task(task: "Task[..., None]", *arguments: object) -> bool:
+    """Enqueue follow-up work for a committed change. Return False if Redis is down."""
     try:
         task.apply_async(arguments, retry=False)
     except OperationalError as error:
         logger.error("could not enqueue %s: %s", task.name, error)
+        return False
+    return True

@@ -99,6 +99,7 @@ def write_document(output_path: Path) -> None:
     # Generating the document opens no connection, so placeholder values do.
     settings = Settings(
         secret_key=SecretStr("x" * 32),
+        public_url="http://localhost",
         database_url="postgresql://",
         redis_url="redis://",
         video_directory=Path(),

@@ -1,7 +1,6 @@
 """Tests run on a PostgreSQL database of their own, built by the migrations."""
 
 import os
-import subprocess
 from datetime import UTC, datetime
 from uuid import uuid4
 
@@ -13,8 +12,14 @@ from hypothesis import settings as hypothesis_settings
 from sqlalchemy import create_engine, make_url, text
 
 from packreel.app import create_app
+from packreel.auth.throttling import limiter
 from packreel.database import db
+from packreel.jobs import SCHEDULE
+from packreel.mail.delivery import init_mail
 from packreel.settings import Settings
+from tests.support.clients import Visitor
+from tests.support.mail import Inbox
+from tests.support.videos import encode_video
 from tests.support.warehouse import Warehouse
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -39,6 +44,7 @@ def database_url():
 def settings(database_url, tmp_path_factory):
     return Settings(
         secret_key="a secret key that is only for tests",
+        public_url="https://packreel.example.com",
         database_url=database_url,
         redis_url=os.environ.get("REDIS_URL", "redis://localhost:6379"),
         redis_key_prefix=f"packreel-test-{uuid4().hex}",
@@ -64,6 +70,7 @@ def empty_database(app):
         for table in reversed(db.metadata.sorted_tables):
             db.session.execute(table.delete())
         db.session.commit()
+    limiter.reset()
 
 
 @pytest.fixture
@@ -81,6 +88,11 @@ def warehouse(app, empty_database, clock):
 @pytest.fixture
 def other_warehouse(app, warehouse):
     return Warehouse(app, "harbor.example.com")
+
+
+@pytest.fixture
+def visitor(app, warehouse):
+    return Visitor(app)
 
 
 @pytest.fixture
@@ -102,11 +114,56 @@ def phone(warehouse, recorder):
     return phone
 
 
+@pytest.fixture
+def configure_mail(app, settings, monkeypatch):
+    """Return a function that points the server at an `Inbox`, with further mail settings."""
+
+    def apply_settings(inbox, **overrides):
+        values = {
+            "mail_server": "127.0.0.1",
+            "mail_port": inbox.port,
+            "mail_security": "none",
+            "mail_sender": "Packreel <packreel@example.com>",
+        }
+        for name, value in (values | overrides).items():
+            monkeypatch.setattr(settings, name, value)
+        init_mail(app, settings)
+
+    return apply_settings
+
+
+@pytest.fixture
+def inbox(configure_mail):
+    """Turn mail on, and receive it."""
+    with Inbox() as inbox:
+        configure_mail(inbox)
+        yield inbox
+
+
 @pytest.fixture(scope="session")
-def video_bytes(tmp_path_factory):
+def video_bytes():
     """A 4 s H.264 MP4 file."""
-    path = tmp_path_factory.mktemp("fixtures") / "clip.mp4"
-    source = ["-f", "lavfi", "-i", "testsrc=size=320x180:rate=15:duration=4"]
-    encoding = ["-c:v", "libx264", "-pix_fmt", "yuv420p", "-g", "15"]
-    subprocess.run(["ffmpeg", "-v", "error", *source, *encoding, path], check=True)
-    return path.read_bytes()
+    return encode_video("testsrc=size=320x180:rate=15:duration=4")
+
+
+@pytest.fixture
+def record_video(recorder, video_bytes):
+    """A function that makes a desktop scan, uploads its video and returns the scan."""
+
+    def record_video(code="SPXVN048213577301", content=video_bytes, **fields):
+        scan = recorder.create_scan(code, **fields)
+        assert recorder.upload_video(scan, content).status_code == 201
+        return scan
+
+    return record_video
+
+
+@pytest.fixture
+def anonymous_http(app):
+    return app.test_client()
+
+
+@pytest.fixture
+def run_job(app):
+    """A function that runs an entry of the Celery schedule by its name."""
+    return lambda name: app.extensions["celery"].tasks[SCHEDULE[name]["task"]].apply()

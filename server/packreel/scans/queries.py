@@ -76,7 +76,7 @@ def get_scan_detail(account_id: UUID, scan_id: UUID) -> ScanDetail:
         **dict(scan),
         timeline=[TimelineEntry.model_validate(change) for change in status_changes],
         occurrences=list_occurrences(scan),
-        video=find_video(scan_id),
+        video=find_video(scan),
     )
 
 

@@ -5,6 +5,7 @@ import os
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
+from tempfile import TemporaryDirectory
 from typing import IO
 from uuid import uuid4
 
@@ -43,6 +44,13 @@ def reserve_temporary_path(suffix: str) -> Iterator[Path]:
         yield path
     finally:
         path.unlink(missing_ok=True)
+
+
+@contextmanager
+def create_temporary_directory() -> Iterator[Path]:
+    get_temporary_directory().mkdir(parents=True, exist_ok=True)
+    with TemporaryDirectory(dir=get_temporary_directory()) as directory:
+        yield Path(directory)
 
 
 def write_stream(stream: IO[bytes], path: Path) -> str:

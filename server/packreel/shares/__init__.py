@@ -1,0 +1,1 @@
+"""Links that show one video to someone without an account."""

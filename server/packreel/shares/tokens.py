@@ -1,0 +1,34 @@
+"""A link's token is its id and a signature, so it is never stored and can be shown again."""
+
+import hmac
+import re
+from uuid import UUID
+
+from packreel.settings import get_settings
+
+# Hex digits survive chat apps, which cut a URL at a trailing `-` or `_`.
+TOKEN_PATTERN = re.compile(r"[0-9a-f]{64}")
+SIGNATURE_BYTES = 16
+
+
+def create_token(link_id: UUID) -> str:
+    key = get_settings().secret_key.get_secret_value().encode()
+    signature = hmac.digest(key, f"share-link:{link_id}".encode(), "sha256")
+    return link_id.hex + signature[:SIGNATURE_BYTES].hex()
+
+
+def parse_token(text: str) -> UUID | None:
+    """Return the link's id if `text` starts with an authentic token.
+
+    What follows is ignored: a link at the end of a sentence often takes the punctuation with it.
+    """
+    match = TOKEN_PATTERN.match(text)
+    if match is None:
+        return None
+    link_id = UUID(match[0][:32])
+    return link_id if hmac.compare_digest(match[0], create_token(link_id)) else None
+
+
+def create_page_url(link_id: UUID) -> str:
+    """Browsers don't send a fragment, so the token stays out of access logs and referrers."""
+    return f"{get_settings().public_url}/desktop/share/#{create_token(link_id)}"
