@@ -25,7 +25,14 @@ function parseHttpError({ response, message }: AxiosError): ApiError {
 /** Creates an axios instance that sends the bearer token and rejects with `RequestError`. */
 export function createHttpClient(options: HttpClientOptions): AxiosInstance {
   const { baseUrl, getToken, onUnauthorized, adapter } = options;
-  const client = create({ baseURL: baseUrl, timeout: DEFAULT_TIMEOUT_MS, adapter });
+  const client = create({
+    baseURL: baseUrl,
+    timeout: DEFAULT_TIMEOUT_MS,
+    adapter,
+    // A captive portal or a maintenance page answers 200 with HTML, which must not pass as data.
+    responseType: 'json',
+    transitional: { silentJSONParsing: false },
+  });
 
   const getAuthorization = (): string | null => {
     const token = getToken();

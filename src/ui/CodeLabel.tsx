@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { cameraColors, radius, spacing } from './tokens';
 
-/** A longer code wraps on a narrow phone at the large size. */
-const MAX_LARGE_CODE_LENGTH = 22;
+const LARGE_CHARACTER_WIDTH = 14.5;
+/** The padding of a screen, a card and the label, on both sides. */
+const HORIZONTAL_PADDING = 2 * (spacing.lg + spacing.lg + spacing.md);
 
 interface CodeLabelProps {
   code: string;
@@ -17,12 +18,11 @@ interface CodeLabelProps {
 /** The one code that a screen is about. */
 export function CodeLabel({ code, variant = 'accent' }: CodeLabelProps): ReactElement {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const fitsLarge = code.length * LARGE_CHARACTER_WIDTH + HORIZONTAL_PADDING <= width;
   return (
     <View style={[styles.label, styles[variant]]}>
-      <Text
-        variant={code.length > MAX_LARGE_CODE_LENGTH ? 'code' : 'codeLarge'}
-        color="textOnAccent"
-      >
+      <Text variant={fitsLarge ? 'codeLarge' : 'code'} color="textOnAccent">
         {code}
       </Text>
     </View>

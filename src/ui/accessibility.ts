@@ -2,10 +2,16 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 
 const STACKED_LAYOUT_FONT_SCALE = 1.35;
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 
 /** Returns whether text is so large that side-by-side layouts must stack. */
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= STACKED_LAYOUT_FONT_SCALE;
+}
+
+/** Returns whether the window is so narrow that icons must give way to their labels. */
+export function useIsNarrowWindow(): boolean {
+  return useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
 }
 
 export function useReducedMotion(): boolean {

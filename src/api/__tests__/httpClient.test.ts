@@ -2,6 +2,7 @@ import MockAdapter from 'axios-mock-adapter';
 
 import { i18n } from '@/i18n';
 
+import { isRetryableError } from '../errors';
 import { getErrorMessage } from '../getErrorMessage';
 import { createHttpClient } from '../httpClient';
 
@@ -47,6 +48,13 @@ it('ignores a 401 for a token that has been replaced', async () => {
   await expect(request).rejects.toMatchObject({ code: 'unauthorized' });
 
   expect(onUnauthorized).not.toHaveBeenCalled();
+});
+
+it("rejects a captive portal's page", async () => {
+  const { http, mock } = createClient();
+  mock.onGet('/session').reply(200, '<html>Sign in to Wi-Fi</html>');
+
+  expect(isRetryableError(await http.get('/session').catch((error) => error))).toBe(true);
 });
 
 describe('getErrorMessage', () => {

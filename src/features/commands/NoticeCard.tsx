@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { getErrorCodeMessage } from '@/api/getErrorMessage';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { useAnnouncement } from '@/ui/accessibility';
 import { Icon } from '@/ui/Icon';
@@ -25,7 +26,7 @@ interface NoticeCardProps {
 }
 
 function useNoticeText(notice: Notice | undefined): { title: string; detail: string } | null {
-  const { t } = useTranslation(['commands', 'domain', 'errors']);
+  const { t, i18n } = useTranslation(['commands', 'domain']);
   if (!notice) return null;
   const { cause } = notice;
   const title = t(`notices.titles.${cause.type}`);
@@ -36,8 +37,11 @@ function useNoticeText(notice: Notice | undefined): { title: string; detail: str
       return { title, detail: t('notices.partialDetail') };
     case 'interrupted':
       return { title, detail: t('notices.interruptedDetail', { userName: cause.userName }) };
-    default:
-      return { title, detail: t([`errors:${cause.errorCode}`, 'errors:unknown']) };
+    case 'duplicate':
+      return { title, detail: t('notices.duplicateDetail') };
+    case 'rejected':
+    case 'stop_rejected':
+      return { title, detail: getErrorCodeMessage(cause.errorCode, i18n) };
   }
 }
 

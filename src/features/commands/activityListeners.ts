@@ -47,12 +47,8 @@ export const startActivityListeners: ListenerSetup = ({
         .map(({ id }) => id);
       if (eventIds.length === 0) return;
 
-      const isAnswered = await listener.condition(
-        (action, state) =>
-          scansTracked.match(action) && selectPendingScans(state, eventIds).length === 0,
-        ACK_TIMEOUT_MS,
-      );
-      if (isAnswered) return;
+      await listener.delay(ACK_TIMEOUT_MS);
+      if (selectPendingScans(getState(), eventIds).length === 0) return;
       // A suspended app misses the answer and then runs this timer, so ask before concluding.
       await listener.pause(tryLookUpScans(eventIds));
       if (selectUserId(getState()) !== userId) return;
@@ -68,6 +64,7 @@ export const startActivityListeners: ListenerSetup = ({
     },
   });
 
+  // After the phone leaves a workstation, only polling reveals how its last scans there ended.
   let isPolling = false;
   const shouldPoll = (state: RootState): boolean =>
     selectIsSocketConnected(state) && selectUnsubscribedIds(state).length > 0;

@@ -28,6 +28,11 @@ function isUnresolved(scan: ScanEvent): boolean {
   return scan.source === 'mobile' && !scan.isDeleted && !isFinalStatus(scan.status);
 }
 
+function compareNewestFirst(a: ScanEvent, b: ScanEvent): number {
+  if (a.createdAt === b.createdAt) return 0;
+  return a.createdAt < b.createdAt ? 1 : -1;
+}
+
 export function mergeScan(current: ScanEvent | undefined, incoming: ScanEvent): ScanEvent {
   const latest = pickLatest(current, incoming);
   // Only the recorder's answer undoes this phone's timeout; a Stop leaves the scan pending.
@@ -46,7 +51,7 @@ export const activitySlice = createSlice({
         [...original(state.scans), ...scans].map((scan) => [scan.id, scan]),
       );
       state.scans = [...scansById.values()]
-        .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
+        .sort(compareNewestFirst)
         .filter((scan, index) => index < MAX_RECENT_SCAN_COUNT || isUnresolved(scan));
     },
     todayCountsReceived(state, { payload }: PayloadAction<TodayCounts>) {

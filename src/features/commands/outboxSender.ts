@@ -25,7 +25,7 @@ const MAX_RETRY_DELAY_MS = 2000;
 const isRetrySignal = isAnyOf(socketConnected, networkChanged, appStateChanged, signedIn);
 
 function selectNextEntry(state: RootState): OutboxEntry | undefined {
-  // The server refuses every command from such a user, which mustn't count as a rejection.
+  // The server refuses every command until the password has been changed.
   return selectUser(state)?.mustChangePassword ? undefined : selectUnsentEntries(state)[0];
 }
 
@@ -50,7 +50,7 @@ function rejectEntry(entry: OutboxEntry, errorCode: ApiErrorCode): AppThunk {
 
 /** Makes one attempt, and resolves to whether the sender can go on to the next entry. */
 function deliverEntry(entry: OutboxEntry): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { services }) => {
     try {
       const scan = await dispatch(sendCommand(entry));
       dispatch(receiveScans([scan], 'live'));
@@ -58,7 +58,9 @@ function deliverEntry(entry: OutboxEntry): AppThunk<Promise<boolean>> {
       return true;
     } catch (error) {
       const { code } = toApiError(error);
-      if (!isRetryableError(error) && code !== 'unauthorized' && code !== 'unknown') {
+      if (code === 'unknown') {
+        services.crashReporter.recordError(error as Error);
+      } else if (code !== 'unauthorized' && !isRetryableError(error)) {
         dispatch(rejectEntry(entry, code));
         return true;
       }

@@ -105,6 +105,8 @@ export function receiveScans(scans: ScanEvent[], origin: Origin): AppThunk {
         continue;
       }
       if (isFreshScan(change, origin)) dispatch(announceVerdict(change, stateBefore));
+      // The verdict of a long-queued scan is too late for a tone, but a duplicate must be noticed.
+      else if (entry && scan.isDuplicate) dispatch(addNotice(scan, { type: 'duplicate' }));
       if (isWatched && isOwn && scan.isPartial && !previous?.isPartial) {
         dispatch(addNotice(scan, { type: 'partial' }));
       }

@@ -51,7 +51,6 @@ function sendByHttp(entry: OutboxEntry): AppThunk<Promise<ScanEvent>> {
           } satisfies Schemas['ScanRequest'],
           options,
         ));
-    // A captive portal answers 200 with its own page.
     if (scan?.id !== eventId) {
       throw new RequestError({ code: 'unavailable', message: `response is not scan ${eventId}` });
     }

@@ -30,6 +30,7 @@ export type NoticeCause =
   | { type: 'failed'; reason: FailureReason }
   | { type: 'rejected' | 'stop_rejected'; errorCode: ApiErrorCode }
   | { type: 'partial' }
+  | { type: 'duplicate' }
   | { type: 'interrupted'; userName: string };
 
 /** Bad news about one of a user's scans, shown on every screen until it is dismissed. */

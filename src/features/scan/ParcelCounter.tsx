@@ -1,11 +1,15 @@
 import Boxes from 'lucide-react-native/icons/boxes';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { CommandType } from '@/api/types';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { Banner } from '@/ui/Banner';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { cameraColors, radius, sizes, spacing } from '@/ui/tokens';
+import { Touchable } from '@/ui/Touchable';
 
 import { COUNTED_COMMAND_TYPES, parcelCountReset, selectParcelCount } from './scanSlice';
 
@@ -19,17 +23,19 @@ export function ParcelCounter({ commandType }: { commandType: CommandType }): Re
 
   return (
     <>
-      <Banner
-        icon={Boxes}
-        title={t('counter.parcels', { count })}
-        tone="neutral"
-        isOnCamera
-        action={
-          count > 0
-            ? { label: t('counter.reset'), onPress: () => setIsConfirming(true) }
-            : undefined
-        }
-      />
+      <View style={styles.counter}>
+        <Icon icon={Boxes} color={cameraColors.text} />
+        <Text variant="heading" isTabular aria-live="polite" style={styles.count}>
+          {t('counter.parcels', { count })}
+        </Text>
+        {count > 0 && (
+          <Touchable onPress={() => setIsConfirming(true)} style={styles.reset}>
+            <Text variant="label" style={styles.resetLabel}>
+              {t('counter.reset')}
+            </Text>
+          </Touchable>
+        )}
+      </View>
       <ConfirmDialog
         isVisible={isConfirming}
         title={t('counter.resetTitle')}
@@ -44,3 +50,23 @@ export function ParcelCounter({ commandType }: { commandType: CommandType }): Re
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  counter: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.cameraTouchTarget,
+    paddingLeft: spacing.lg,
+    borderRadius: radius.banner,
+    backgroundColor: cameraColors.panel,
+  },
+  count: { flex: 1, color: cameraColors.text },
+  reset: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    maxWidth: '50%',
+    paddingHorizontal: spacing.lg,
+  },
+  resetLabel: { color: cameraColors.text, textDecorationLine: 'underline' },
+});

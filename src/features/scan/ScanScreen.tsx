@@ -1,10 +1,8 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { COMMAND_TYPES } from '@/core/commandTypes';
 import type { ScanRefusal } from '@/features/commands/actions';
@@ -19,12 +17,14 @@ import { Scanner } from '@/features/scanner/Scanner';
 import { TypedCodeSheet } from '@/features/scanner/TypedCodeSheet';
 import { commandTypeSelected, selectCommandType } from '@/features/settings/settingsSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useIsNarrowWindow } from '@/ui/accessibility';
 import { Button } from '@/ui/Button';
 import { ButtonRow } from '@/ui/ButtonRow';
 import { ChoiceSheet } from '@/ui/ChoiceSheet';
 import { useToast } from '@/ui/Toast';
 import { cameraColors } from '@/ui/tokens';
 
+import { CommandTypeButton } from './CommandTypeButton';
 import { OfferCard } from './OfferCard';
 import { ParcelCounter } from './ParcelCounter';
 import { ScanPanel } from './ScanPanel';
@@ -42,6 +42,7 @@ export function ScanScreen(): ReactElement {
   const commandType = useAppSelector(selectCommandType);
   const hasOpenScan = useAppSelector((state) => selectOpenScan(state) !== null);
   const scan = useCurrentScan();
+  const isNarrow = useIsNarrowWindow();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useReadingPauses();
@@ -67,14 +68,17 @@ export function ScanScreen(): ReactElement {
   }
 
   const handleBarcode = (barcode: Barcode): void => showRefusal(dispatch(readBarcode(barcode)));
-  const commandTypeName = t(`domain:commandTypes.${commandType}`);
   const isDuplicate = scan?.event?.isDuplicate && !hasFailed(scan);
   const typeCodeProps = {
     label: t('typeCode'),
-    icon: Keyboard,
+    icon: isNarrow ? undefined : Keyboard,
     onPress: () => showSheet('typedCode'),
   };
-  const stopProps = { label: t('domain:stopRecording'), icon: CircleStop, onPress: stopRecording };
+  const stopProps = {
+    label: t('domain:stopRecording'),
+    icon: isNarrow ? undefined : CircleStop,
+    onPress: stopRecording,
+  };
   const result = (
     <>
       <NoticeCard displayedScanId={scan?.id} />
@@ -96,16 +100,7 @@ export function ScanScreen(): ReactElement {
         onCameraReady={() => dispatch(setReadingPaused(sheetName !== null))}
         frameColor={isDuplicate ? cameraColors.duplicate : cameraColors.accent}
         header={
-          <Button
-            label={commandTypeName}
-            accessibilityLabel={t('changeCommandType', { commandType: commandTypeName })}
-            icon={COMMAND_TYPE_ICONS[commandType]}
-            trailingIcon={ChevronDown}
-            variant="camera"
-            isPill
-            style={styles.commandType}
-            onPress={() => showSheet('commandType')}
-          />
+          <CommandTypeButton commandType={commandType} onPress={() => showSheet('commandType')} />
         }
         aboveFrame={
           <>
@@ -121,7 +116,7 @@ export function ScanScreen(): ReactElement {
         }
         fallback={{
           purpose: t('camera.labelPurpose'),
-          title: commandTypeName,
+          title: t(`domain:commandTypes.${commandType}`),
           hasConnectionBanner: false,
           content: (
             <>
@@ -165,5 +160,3 @@ export function ScanScreen(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ commandType: { maxWidth: '100%' } });

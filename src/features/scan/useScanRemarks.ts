@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/getErrorMessage';
+import { getErrorCodeMessage } from '@/api/getErrorMessage';
 import type { ScanView } from '@/features/commands/selectors';
 import { useDateFormatter } from '@/features/shell/useDateFormatter';
 
@@ -10,21 +10,24 @@ interface Remark {
 }
 
 /** Returns the sentences that the panel shows under the code, the most important first. */
-export function useScanRemarks({ entry, event }: ScanView): Remark[] {
+export function useScanRemarks({ entry, event, hasStop }: ScanView): Remark[] {
   const { t, i18n } = useTranslation(['scan', 'domain']);
   const { formatDayTimeInline } = useDateFormatter();
 
   if (entry) {
     if (entry.status === 'rejected') {
-      return [{ text: getErrorMessage({ code: entry.errorCode, message: '' }, i18n) }];
+      return [{ text: getErrorCodeMessage(entry.errorCode ?? 'unknown', i18n) }];
     }
-    return entry.status === 'queued' ? [{ text: t('remarks.queued') }] : [];
+    return entry.status === 'queued'
+      ? [{ text: t(hasStop ? 'remarks.queuedWithStop' : 'remarks.queued') }]
+      : [];
   }
 
-  const remarks: Remark[] = [];
   if (event.status === 'failed') {
     return [{ text: t(`domain:failureReasons.${event.failureReason ?? 'recorder_error'}`) }];
   }
+
+  const remarks: Remark[] = [];
   if (event.firstSeen) {
     const { createdAt, workstationName, status } = event.firstSeen;
     const time = formatDayTimeInline(createdAt);

@@ -53,10 +53,10 @@ export function CameraUnavailable({
       message={t('camera.deniedMessage', { purpose })}
     >
       <Button label={t('common:openSettings')} onPress={() => void systemSettings.open()} />
-      {cause === 'denied' && (
-        <Button label={t('camera.askAgain')} variant="secondary" onPress={onRetry} />
-      )}
       {children}
+      {cause === 'denied' && (
+        <Button label={t('camera.askAgain')} variant="text" onPress={onRetry} />
+      )}
     </EmptyState>
   );
 }

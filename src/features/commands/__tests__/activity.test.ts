@@ -201,6 +201,19 @@ describe('the verdict', () => {
     expect(phone.services.sounds.playedTones).toEqual(['new_order']);
   });
 
+  it('becomes a notice for a duplicate that was queued for a minute', async () => {
+    const phone = await startPhone();
+    phone.server.setReachable(false);
+    await scan(phone, 'A1');
+    await advanceTime(60_000);
+    phone.server.nextScanFields = { isDuplicate: true };
+
+    phone.server.setReachable(true);
+    await advanceTime();
+
+    expect(getNotices(phone)).toEqual([{ code: 'A1', type: 'duplicate' }]);
+  });
+
   it('is not given for a desktop scan that synchronizes late', async () => {
     const phone = await startPhone();
     const receivedAt = new Date().toISOString();

@@ -264,7 +264,7 @@ describe('command type', () => {
 
     await readCode(CODE);
 
-    expect(within(getPanel()).getByText('This parcel has no packing scan.')).toBeOnTheScreen();
+    expect(within(getPanel()).getByText('No packing scan was found.')).toBeOnTheScreen();
   });
 });
 
