@@ -1,0 +1,77 @@
+import { chromium, type Browser, type Page } from '@playwright/test';
+import getPort from 'get-port';
+import path from 'node:path';
+
+import { ManagedProcess } from '../../dev/stack/ManagedProcess';
+import { isResponding, waitUntil } from '../../dev/stack/waitUntil';
+import { getLaunchOptions } from '../support/browser';
+import { DESKTOP_VIEWPORT } from '../support/desktop';
+
+/** Starts the browser's strongest timer throttling after 5 s in the background, not 5 minutes. */
+const EARLY_THROTTLING_FEATURE = 'IntensiveWakeUpThrottling:grace_period_seconds/5';
+
+/**
+ * Chromium as a warehouse runs it. A browser that Playwright launches can't be killed, and it
+ * treats a minimized page as visible.
+ */
+export class UnmanagedBrowser {
+  private constructor(
+    private readonly process: ManagedProcess,
+    readonly browser: Browser,
+    readonly page: Page,
+  ) {}
+
+  /** Launching again with the same `directory` restarts the same PC. */
+  static async launch(directory: string, cameraPath: string): Promise<UnmanagedBrowser> {
+    const { executablePath = '', args = [] } = getLaunchOptions(cameraPath);
+    const port = await getPort();
+    const command = [
+      executablePath,
+      ...args,
+      ...['--headless', '--no-sandbox', '--no-first-run', '--disable-background-networking'],
+      ...['--disable-component-update', '--use-fake-ui-for-media-stream', '--accept-lang=en-US'],
+      `--enable-features=${EARLY_THROTTLING_FEATURE}`,
+      `--window-size=${DESKTOP_VIEWPORT.width},${DESKTOP_VIEWPORT.height}`,
+      `--user-data-dir=${path.join(directory, 'profile')}`,
+      `--remote-debugging-port=${port}`,
+      'about:blank',
+    ];
+    const logPath = path.join(directory, 'chromium.log');
+    const process = new ManagedProcess({ command, logPath }).start();
+    const url = `http://127.0.0.1:${port}`;
+    await waitUntil('Chromium accepts connections', () => isResponding(`${url}/json/version`));
+    const browser = await chromium.connectOverCDP(url, { noDefaults: true });
+    const page = browser.contexts()[0]?.pages()[0];
+    if (!page) throw new Error(`Chromium has no page; see ${logPath}`);
+    return new UnmanagedBrowser(process, browser, page);
+  }
+
+  async setMinimized(isMinimized: boolean): Promise<void> {
+    const session = await this.page.context().newCDPSession(this.page);
+    const { windowId } = await session.send('Browser.getWindowForTarget');
+    const windowState = isMinimized ? 'minimized' : 'normal';
+    await session.send('Browser.setWindowBounds', { windowId, bounds: { windowState } });
+    await waitUntil(`the window is ${windowState}`, () =>
+      this.page.evaluate((expected) => document.hidden === expected, isMinimized),
+    );
+  }
+
+  /** Lists this browser's processes, each with its CPU time in seconds. */
+  async listProcesses(): Promise<{ type: string; id: number; cpuTime: number }[]> {
+    const session = await this.browser.newBrowserCDPSession();
+    const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+    await session.detach();
+    return processInfo;
+  }
+
+  /** SIGSTOP freezes the camera, SIGCONT resumes it, and SIGKILL acts as unplugging it. */
+  async signalCamera(signal: NodeJS.Signals): Promise<void> {
+    const service = (await this.listProcesses()).find(({ type }) => type.includes('VideoCapture'));
+    if (!service) throw new Error('Chromium has no video capture process');
+    process.kill(service.id, signal);
+  }
+
+  kill(): Promise<void> {
+    return this.process.stop('SIGKILL');
+  }
+}

@@ -1,0 +1,133 @@
+import { pressStop, typeCode, waitForVideo } from './recorder/actions';
+import {
+  COUNTER_FORMAT,
+  countFramesBetween,
+  expect,
+  test,
+  waitForFrames,
+} from './recorder/fixtures';
+import {
+  countLostFrames,
+  FRAME_RATE,
+  readPreviewCounter,
+  readVideoCounters,
+} from './recorder/frameCounter';
+
+/** Allows for the preview's lag, and for the request's travel time in a scan's age. */
+const TOLERANCE_FRAMES = FRAME_RATE;
+const PARCEL_FRAMES = 6 * FRAME_RATE;
+
+/** Returns the frames on the preview just before and just after `action`. */
+async function bracketAction(page, action) {
+  const before = await readPreviewCounter(page);
+  await action();
+  return { before, after: await readPreviewCounter(page) };
+}
+
+/** The clip starts 3 to 4 s before `start`, ends at `end`, and has every frame between. */
+function expectFootage(counters, start, end) {
+  const [first, last] = [counters[0], counters.at(-1)];
+  expect(countFramesBetween(first, start.after)).toBeGreaterThan(3 * FRAME_RATE - TOLERANCE_FRAMES);
+  expect(countFramesBetween(first, start.before)).toBeLessThan(4 * FRAME_RATE + TOLERANCE_FRAMES);
+  expect(countFramesBetween(last, end.before)).toBeLessThan(TOLERANCE_FRAMES);
+  expect(countFramesBetween(end.after, last)).toBeLessThan(TOLERANCE_FRAMES);
+  expect(countLostFrames([counters], COUNTER_FORMAT.frameCount)).toBe(0);
+}
+
+async function readClip(packer, code) {
+  return readVideoCounters((await waitForVideo(packer, code)).videoUrl);
+}
+
+test('two scans queued offline each get the footage of their own parcel', async ({
+  recorder: { page, packer },
+  openPhone,
+}) => {
+  const phone = await openPhone({ user: packer, route: '/scan', permissions: [] });
+  const scanOnPhone = async (code) => {
+    await phone.page.getByRole('button', { name: 'Type a code' }).click();
+    await phone.page.getByLabel('Code on the label').fill(code);
+    const send = phone.page.getByRole('button', { name: 'Send' });
+    await send.hover();
+    return bracketAction(page, () => send.click());
+  };
+  await phone.page.getByRole('button', { name: 'Type a code' }).waitFor();
+  await phone.context.setOffline(true);
+  await waitForFrames(page, 4 * FRAME_RATE);
+  const firstScan = await scanOnPhone('SPXVN048213577301');
+  await waitForFrames(page, PARCEL_FRAMES);
+  const secondScan = await scanOnPhone('TH01428XKQ7M2A');
+  await waitForFrames(page, PARCEL_FRAMES);
+  const stop = await bracketAction(page, () => pressStop(phone.page));
+  await waitForFrames(page, 3 * FRAME_RATE);
+  expect(await packer.listScans()).toEqual([]);
+
+  await phone.context.setOffline(false);
+
+  expectFootage(await readClip(packer, 'SPXVN048213577301'), firstScan, secondScan);
+  expectFootage(await readClip(packer, 'TH01428XKQ7M2A'), secondScan, stop);
+});
+
+test('a late scan gets its footage without interrupting a newer recording', async ({
+  recorder: { page, packer },
+}) => {
+  await waitForFrames(page, 4 * FRAME_RATE);
+  let lateScannedAt = 0;
+  const lateScan = await bracketAction(page, () => (lateScannedAt = Date.now()));
+  await waitForFrames(page, 2 * FRAME_RATE);
+  const newerScan = await bracketAction(page, () => typeCode(page, 'NEWER-PARCEL'));
+  await waitForFrames(page, 2 * FRAME_RATE);
+
+  await packer.createScan('LATE-PARCEL', { commandAgeMs: Date.now() - lateScannedAt });
+
+  expectFootage(await readClip(packer, 'LATE-PARCEL'), lateScan, newerScan);
+  await expect(page.getByRole('region', { name: 'Recording' })).toContainText('NEWER-PARCEL');
+});
+
+test('two scan commands 50 ms apart are both saved with a playable video', async ({
+  recorder: { page, packer },
+}) => {
+  await waitForFrames(page, 2 * FRAME_RATE);
+
+  const [, second] = await Promise.all([
+    packer.createScan('FIRST-PARCEL', { commandAgeMs: 50 }),
+    packer.createScan('SECOND-PARCEL'),
+  ]);
+  await packer.stopScan(second.id);
+  await packer.stopScan((await packer.listScans({ q: 'FIRST-PARCEL' }))[0].id);
+
+  for (const code of ['FIRST-PARCEL', 'SECOND-PARCEL']) {
+    const scan = await waitForVideo(packer, code);
+    expect(scan).toMatchObject({ status: 'saved', isPartial: false });
+    expect((await readVideoCounters(scan.videoUrl)).length).toBeGreaterThan(FRAME_RATE);
+  }
+});
+
+test('no frame is lost while the window is minimized', async ({
+  recorder: { browser, page, packer },
+}) => {
+  await browser.setMinimized(true);
+
+  await packer.createScan('FIRST-PARCEL');
+  await expect(page.getByRole('timer')).toHaveText(/0:0[89]|0:[1-5]\d/);
+  await packer.stopScan((await packer.createScan('SECOND-PARCEL')).id);
+
+  const clips = [await readClip(packer, 'FIRST-PARCEL'), await readClip(packer, 'SECOND-PARCEL')];
+  expect(clips[0].length).toBeGreaterThan(6 * FRAME_RATE);
+  expect(countLostFrames(clips, COUNTER_FORMAT.frameCount)).toBe(0);
+});
+
+test('a clip that was recording when the browser was killed is saved after a restart', async ({
+  recorder,
+}) => {
+  const { packer } = recorder;
+  await packer.createScan('SPXVN048213577301');
+  await waitForFrames(recorder.page, 3 * FRAME_RATE);
+  const lastCounter = await readPreviewCounter(recorder.page);
+
+  await recorder.restart();
+
+  const scan = await waitForVideo(packer, 'SPXVN048213577301');
+  expect(scan).toMatchObject({ status: 'saved', isPartial: true });
+  const counters = await readVideoCounters(scan.videoUrl);
+  expect(countFramesBetween(counters.at(-1), lastCounter)).toBeLessThanOrEqual(2 * FRAME_RATE);
+});
