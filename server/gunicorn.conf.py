@@ -1,5 +1,7 @@
 """gunicorn reads this file from the working directory. Command-line options override it."""
 
+from packreel.logs import LOGGING_CONFIG
+
 wsgi_app = "packreel.app:create_app()"
 bind = "127.0.0.1:8000"
 workers = 2
@@ -8,3 +10,4 @@ worker_class = "gevent"
 worker_connections = 10_000
 # WebSockets never finish by themselves, so a longer wait would only delay a restart.
 graceful_timeout = 3
+logconfig_dict = LOGGING_CONFIG

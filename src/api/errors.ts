@@ -25,6 +25,8 @@ export class RequestError extends Error implements ApiError {
 const RETRYABLE_CODES: readonly ApiErrorCode[] = [
   'no_connection',
   'internal_error',
+  // Queued scans wait until the user has replaced a temporary password.
+  'password_change_required',
   'rate_limited',
   'unavailable',
 ];

@@ -5,6 +5,8 @@ from sqlalchemy.exc import IntegrityError
 
 from packreel.accounts import service
 from packreel.accounts.schemas import NewAccount
+from packreel.api.errors import ApiError
+from packreel.auth.password_strength import check_password_strength
 
 
 @click.command("create-account")
@@ -17,7 +19,11 @@ from packreel.accounts.schemas import NewAccount
 def create_account(**options: str) -> None:
     """Create an account and its first supervisor."""
     try:
-        supervisor = service.create_account(NewAccount.model_validate(options))
+        new_account = NewAccount.model_validate(options)
+        check_password_strength(new_account.password, new_account.email, new_account.display_name)
+        supervisor = service.create_account(new_account)
+    except ApiError as error:
+        raise click.ClickException(str(error)) from None
     except ValidationError as error:
         lines = [f"{item['loc'][0]}: {item['msg']}" for item in error.errors()]
         raise click.ClickException("\n".join(lines)) from None

@@ -3,10 +3,10 @@ from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, EmailStr, StringConstraints
+from pydantic import AfterValidator, EmailStr, Field, StringConstraints
 
 from packreel.accounts.enums import Language, Role
-from packreel.api.schemas import Name, Schema, reject_control_characters
+from packreel.api.schemas import Name, PartialUpdate, Schema, reject_control_characters
 
 MAX_PASSWORD_LENGTH = 128
 
@@ -52,6 +52,25 @@ class User(Schema):
 
 class ProfileUpdate(Schema):
     language: Language
+
+
+class AccountUpdate(PartialUpdate):
+    name: Name | None = None
+    time_zone: TimeZone | None = None
+    duplicate_window_days: Annotated[int, Field(ge=1, le=365)] | None = None
+    max_clip_length_sec: Annotated[int, Field(ge=60, le=3600)] | None = None
+    retention_days: Annotated[int, Field(ge=7, le=3650)] | None = None
+    """Here null is a value: it keeps videos forever."""
+
+
+class TimeZoneOption(Schema):
+    name: str
+    utc_offset: str
+    """As of now, such as `+07:00`."""
+
+
+class TimeZoneList(Schema):
+    items: list[TimeZoneOption]
 
 
 class NewAccount(Schema):

@@ -1,10 +1,14 @@
 from uuid import UUID
 
+from sqlalchemy import select
+
 from packreel.accounts.enums import Role
 from packreel.accounts.models import AccountRow, UserRow
-from packreel.accounts.schemas import Account, NewAccount, ProfileUpdate, User
+from packreel.accounts.schemas import Account, AccountUpdate, NewAccount, ProfileUpdate, User
 from packreel.auth.passwords import hash_password
 from packreel.database import db
+from packreel.realtime import rooms
+from packreel.realtime.server import emit_event
 
 
 def create_account(new_account: NewAccount) -> User:
@@ -26,6 +30,26 @@ def create_account(new_account: NewAccount) -> User:
 
 def get_account(account_id: UUID) -> Account:
     return Account.model_validate(db.session.get_one(AccountRow, account_id))
+
+
+def update_account(account_id: UUID, update: AccountUpdate) -> Account:
+    row = db.session.get_one(AccountRow, account_id, with_for_update={"key_share": True})
+    update.apply_to(row)
+    if "retention_days" in update.model_fields_set:
+        row.retention_days = update.retention_days
+    db.session.commit()
+    account = Account.model_validate(row)
+    emit_event("account", account, rooms.get_account_room(account_id))
+    return account
+
+
+def find_active_user(email: str) -> UserRow | None:
+    return db.session.scalar(select(UserRow).filter_by(email=email, is_active=True))
+
+
+def lock_user(user: UserRow) -> None:
+    """Reload `user` under a row lock, which serializes its password changes and sign-ins."""
+    db.session.refresh(user, with_for_update={"key_share": True})
 
 
 def get_user(user_id: UUID) -> User:

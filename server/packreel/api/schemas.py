@@ -33,6 +33,14 @@ class EmptyPayload(Schema):
     pass
 
 
+class PartialUpdate(Schema):
+    """The body of a PATCH. A field that is omitted or null keeps its value."""
+
+    def apply_to(self, row: object) -> None:
+        for name, value in self.model_dump(by_alias=False, exclude_none=True).items():
+            setattr(row, name, value)
+
+
 def format_timestamp(value: datetime) -> str:
     return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 

@@ -14,7 +14,10 @@ from packreel.auth.tokens import authenticate_token
 
 
 def create_guard(
-    caller_name: str, is_allowed: Callable[[Principal], bool]
+    caller_name: str,
+    is_allowed: Callable[[Principal], bool],
+    *,
+    allows_temporary_password: bool = False,
 ) -> Callable[[Route], Route]:
     def guard_route(route: Route) -> Route:
         @wraps(route)
@@ -22,7 +25,9 @@ def create_guard(
             authorization = request.authorization
             if authorization is None or authorization.type != "bearer" or not authorization.token:
                 raise UnauthorizedError
-            g.principal = authenticate_token(authorization.token)
+            g.principal = authenticate_token(
+                authorization.token, allows_temporary_password=allows_temporary_password
+            )
             if not is_allowed(g.principal):
                 raise ForbiddenError(f"caller must be a {caller_name}")
             return route(**arguments)
@@ -34,6 +39,10 @@ def create_guard(
 
 
 require_user = create_guard("user", lambda principal: isinstance(principal, UserPrincipal))
+# For the few routes that a user needs in order to replace a temporary password.
+require_session = create_guard(
+    "user", lambda principal: isinstance(principal, UserPrincipal), allows_temporary_password=True
+)
 require_supervisor = create_guard(
     "supervisor",
     lambda principal: isinstance(principal, UserPrincipal) and principal.role is Role.SUPERVISOR,

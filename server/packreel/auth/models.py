@@ -30,3 +30,13 @@ class UserSocketRow(Base):
         ForeignKey("auth_sessions.id", ondelete="CASCADE"), index=True
     )
     device_id: Mapped[str | None]
+
+
+class PasswordTokenRow(Base):
+    """Backs the link in one invitation or password reset email."""
+
+    __tablename__ = "password_tokens"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    expires_at: Mapped[datetime]

@@ -12,6 +12,7 @@ class UserPrincipal:
     account_id: UUID
     role: Role
     session_id: UUID
+    must_change_password: bool
 
 
 @dataclass(frozen=True)

@@ -1,14 +1,18 @@
 from flask import Blueprint
 
 from packreel.api.validation import validate_route
-from packreel.auth import service
-from packreel.auth.guards import get_current_user, require_user
+from packreel.auth import service, throttling
+from packreel.auth.guards import get_current_user, require_session
 from packreel.auth.schemas import LoginRequest, LoginResponse, LogoutRequest, Session, SessionQuery
 
 blueprint = Blueprint("auth", __name__)
 
 
 @blueprint.post("/auth/login")
+@throttling.limit_email_failures_at_address
+@throttling.limit_email_failures
+@throttling.limit_email_attempts
+@throttling.limit_address_failures
 @validate_route(LoginResponse)
 def sign_in(json: LoginRequest) -> LoginResponse:
     """Exchange an email and password for a session token."""
@@ -16,7 +20,7 @@ def sign_in(json: LoginRequest) -> LoginResponse:
 
 
 @blueprint.post("/auth/logout")
-@require_user
+@require_session
 @validate_route(None)
 def sign_out(json: LogoutRequest) -> tuple[str, int]:
     """End the session, its sockets and the device's pairing."""
@@ -25,7 +29,7 @@ def sign_out(json: LogoutRequest) -> tuple[str, int]:
 
 
 @blueprint.get("/session")
-@require_user
+@require_session
 @validate_route(Session)
 def get_session(query: SessionQuery) -> Session:
     """Get the user, the account and the device's pairing."""

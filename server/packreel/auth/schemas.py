@@ -2,7 +2,8 @@ from typing import Annotated
 
 from pydantic import AfterValidator, StringConstraints
 
-from packreel.accounts.schemas import MAX_PASSWORD_LENGTH, Account, User
+from packreel.accounts.enums import Language
+from packreel.accounts.schemas import MAX_PASSWORD_LENGTH, Account, NewPassword, User
 from packreel.api.schemas import DeviceId, Schema, Timestamp, reject_control_characters
 from packreel.pairings.schemas import Pairing
 
@@ -39,3 +40,28 @@ class Session(Schema):
     account: Account
     pairing: Pairing | None
     server_time: Timestamp
+
+
+class PasswordChange(Schema):
+    current_password: TypedPassword | None = None
+    """Required unless the session was opened with a temporary password."""
+    new_password: NewPassword
+
+
+class PasswordResetRequest(Schema):
+    email: TypedEmail
+
+
+class PasswordTokenRequest(Schema):
+    token: Annotated[str, StringConstraints(max_length=512)]
+
+
+class PasswordTokenRedemption(PasswordTokenRequest):
+    new_password: NewPassword
+
+
+class PasswordTokenOwner(Schema):
+    email: str
+    account_name: str
+    language: Language | None
+    is_invited: bool

@@ -1,8 +1,5 @@
-from sqlalchemy import select
-
-from packreel.accounts.models import UserRow
 from packreel.accounts.schemas import User
-from packreel.accounts.service import get_account, get_user
+from packreel.accounts.service import find_active_user, get_account, get_user, lock_user
 from packreel.api.errors import ApiError, ErrorCode
 from packreel.auth.models import AuthSessionRow
 from packreel.auth.passwords import verify_password
@@ -17,13 +14,24 @@ from packreel.pairings.queries import find_device_pairing
 from packreel.pairings.service import end_pairings
 
 
+class InvalidCredentialsError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(401, ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
+
+
 def sign_in(credentials: LoginRequest) -> LoginResponse:
-    user = db.session.scalar(select(UserRow).filter_by(email=credentials.email, is_active=True))
+    user = find_active_user(credentials.email)
+    password_hash = user.password_hash if user else None
     # Returns the connection to the pool for the duration of the hash.
     db.session.commit()
-    is_valid = verify_password(credentials.password, user.password_hash if user else None)
-    if user is None or not is_valid:
-        raise ApiError(401, ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
+    if not verify_password(credentials.password, password_hash) or user is None:
+        raise InvalidCredentialsError
+    # A reset or a deactivation during the hash could not have ended this session.
+    lock_user(user)
+    if user.password_hash != password_hash or not user.is_active:
+        raise InvalidCredentialsError
+    if user.password_expires_at is not None and user.password_expires_at <= get_current_time():
+        raise ApiError(403, ErrorCode.PASSWORD_EXPIRED, "temporary password has expired")
     token = issue_session_token(user.id)
     db.session.commit()
     return LoginResponse(token=token, user=User.model_validate(user))

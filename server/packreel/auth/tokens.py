@@ -9,7 +9,7 @@ import jwt
 from sqlalchemy import bindparam, select, update
 
 from packreel.accounts.models import UserRow
-from packreel.api.errors import UnauthorizedError
+from packreel.api.errors import ApiError, ErrorCode, UnauthorizedError
 from packreel.auth.models import AuthSessionRow
 from packreel.auth.principals import Principal, UserPrincipal, WorkstationPrincipal
 from packreel.clock import get_current_time
@@ -29,6 +29,7 @@ SELECT_SESSION = (
         AuthSessionRow.expires_at,
         UserRow.account_id,
         UserRow.role,
+        UserRow.must_change_password,
     )
     .join(UserRow)
     .where(AuthSessionRow.token_hash == bindparam("token_hash"), UserRow.is_active)
@@ -61,10 +62,13 @@ def issue_session_token(user_id: UUID) -> str:
     return token
 
 
-def authenticate_token(token: str) -> Principal:
+def authenticate_token(token: str, *, allows_temporary_password: bool = False) -> Principal:
     if token.startswith(WORKSTATION_TOKEN_PREFIX):
         return authenticate_workstation(token)
-    return authenticate_user(token)
+    user = authenticate_user(token)
+    if user.must_change_password and not allows_temporary_password:
+        raise ApiError(403, ErrorCode.PASSWORD_CHANGE_REQUIRED, "password must be changed first")
+    return user
 
 
 def authenticate_workstation(token: str) -> WorkstationPrincipal:
@@ -91,4 +95,6 @@ def authenticate_user(token: str) -> UserPrincipal:
             update(AuthSessionRow).filter_by(id=session.id).values(expires_at=renewed_expiry)
         )
         db.session.commit()
-    return UserPrincipal(session.user_id, session.account_id, session.role, session.id)
+    return UserPrincipal(
+        session.user_id, session.account_id, session.role, session.id, session.must_change_password
+    )

@@ -10,6 +10,7 @@ from packreel.auth.guards import (
     require_user,
     require_workstation,
 )
+from packreel.auth.throttling import limit_user_failures
 from packreel.pairings import check_in_codes, queries, service
 from packreel.pairings.models import PairingRow
 from packreel.pairings.schemas import CheckInCode, Pairing, PairingList, PairingRequest
@@ -27,6 +28,7 @@ def create_check_in_code() -> tuple[CheckInCode, int]:
 
 @blueprint.post("/pairings")
 @require_user
+@limit_user_failures
 @validate_route(Pairing, 201)
 def create_pairing(json: PairingRequest) -> tuple[Pairing, int]:
     """Pair a device with a workstation. An invalid, used or expired code gives 410."""

@@ -7,9 +7,11 @@ from packreel.auth.guards import get_current_user, require_supervisor, require_u
 from packreel.workstations import queries, service
 from packreel.workstations.models import WorkstationRow
 from packreel.workstations.schemas import (
+    Workstation,
     WorkstationCredentials,
     WorkstationList,
     WorkstationRequest,
+    WorkstationUpdate,
 )
 
 blueprint = Blueprint("workstations", __name__)
@@ -38,3 +40,19 @@ def create_workstation(json: WorkstationRequest) -> tuple[WorkstationCredentials
 def issue_workstation_token(workstation_id: UUID) -> WorkstationCredentials:
     """Replace a workstation's token, to move it to another PC."""
     return service.issue_workstation_token(get_current_user().account_id, workstation_id)
+
+
+@blueprint.delete("/workstations/<uuid:workstation_id>/token")
+@require_supervisor
+@validate_route(Workstation)
+def revoke_workstation(workstation_id: UUID) -> Workstation:
+    """Invalidate a workstation's token, disconnect its recorder and unpair its phones."""
+    return service.revoke_workstation(get_current_user().account_id, workstation_id)
+
+
+@blueprint.patch("/workstations/<uuid:workstation_id>")
+@require_supervisor
+@validate_route(Workstation)
+def update_workstation(workstation_id: UUID, json: WorkstationUpdate) -> Workstation:
+    """Rename, archive or restore a workstation. Its scans and videos stay."""
+    return service.update_workstation(get_current_user().account_id, workstation_id, json)

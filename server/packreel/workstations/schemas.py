@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from packreel.accounts.schemas import Account
-from packreel.api.schemas import Name, Schema, Timestamp
+from packreel.api.schemas import Name, PartialUpdate, Schema, Timestamp
 from packreel.workstations.enums import WorkstationFault
 
 
@@ -35,6 +35,12 @@ class WorkstationList(Schema):
 
 class WorkstationRequest(Schema):
     name: Name
+
+
+class WorkstationUpdate(PartialUpdate):
+    name: Name | None = None
+    is_archived: bool | None = None
+    """Archiving also revokes the token. A restored workstation stays revoked until it is set up."""
 
 
 class WorkstationCredentials(Schema):

@@ -5,13 +5,13 @@ from tests.support.clients import Phone
 
 @pytest.fixture
 def create_account(app, empty_database):
-    def invoke_command(time_zone="Asia/Bangkok"):
+    def invoke_command(time_zone="Asia/Bangkok", password="a long password"):
         options = {
             "name": "Siam Parcel",
             "time-zone": time_zone,
             "email": "Nok@Example.com",
             "display-name": "Nok",
-            "password": "a long password",
+            "password": password,
         }
         arguments = [f"--{name}={value}" for name, value in options.items()]
         return app.test_cli_runner().invoke(args=["create-account", *arguments])
@@ -36,3 +36,7 @@ def test_email_in_use_is_refused(create_account):
     create_account()
 
     assert "is already in use" in create_account().output
+
+
+def test_guessable_password_is_refused(create_account):
+    assert "too easy to guess" in create_account(password="password1").output

@@ -37,6 +37,20 @@ class ApiClient:
         self.received_events = []
 
 
+class Visitor(ApiClient):
+    """A caller without a session."""
+
+    def sign_in(self, email, password):
+        return self.http.post("/auth/login", json={"email": email, "password": password})
+
+    def request_reset(self, email):
+        return self.http.post("/auth/password-reset", json={"email": email})
+
+    def redeem_token(self, token, new_password):
+        body = {"token": token, "newPassword": new_password}
+        return self.http.post("/auth/password-token/redeem", json=body)
+
+
 class Phone(ApiClient):
     def __init__(self, app, email, password):
         credentials = {"email": email, "password": password}

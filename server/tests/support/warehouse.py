@@ -9,6 +9,7 @@ from packreel.database import db
 from tests.support.clients import Phone, Recorder
 
 PASSWORD = "correct horse battery"
+NEW_PASSWORD = "mango ladder river"
 
 
 class Warehouse:
@@ -41,6 +42,19 @@ class Warehouse:
             db.session.add(packer)
             db.session.commit()
         return Phone(self.app, email, password)
+
+    def add_member(self, method, **fields):
+        """Return the response to the supervisor's `POST /users`."""
+        body = {"email": f"budi@{self.domain}", "displayName": "Budi Santoso", "role": "packer"}
+        return self.supervisor.http.post("/users", json=body | {"method": method} | fields)
+
+    def update_member(self, user, **fields):
+        return self.supervisor.http.patch(f"/users/{user['id']}", json=fields)
+
+    def reset_password(self, user, method):
+        return self.supervisor.http.post(
+            f"/users/{user['id']}/password-reset", json={"method": method}
+        )
 
     def add_workstation(self, name):
         response = self.supervisor.http.post("/workstations", json={"name": name})

@@ -44,3 +44,8 @@ def test_desktop_directory_serves_its_index(app, settings):
 
 def test_unknown_route_has_the_error_shape(app):
     assert app.test_client().get("/missing").json["code"] == "not_found"
+
+
+def test_mail_server_requires_a_sender(settings):
+    with pytest.raises(ValueError, match="required when MAIL_SERVER is set"):
+        Settings(**dict(settings) | {"mail_server": "smtp.example.com"})

@@ -1,0 +1,1 @@
+"""Email: invitations, password resets and the daily notice."""

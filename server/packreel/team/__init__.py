@@ -1,0 +1,1 @@
+"""The users of an account, as their supervisors manage them."""
