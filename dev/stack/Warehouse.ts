@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 
 import { createHttpClient } from '@/api/httpClient';
 import type { Pairing, Role, ScanEvent, Schemas } from '@/api/types';
@@ -17,7 +18,14 @@ export function createLogins(domain: string): Logins {
 }
 
 export function createApiClient(url: string, token: string | null = null): AxiosInstance {
-  return createHttpClient({ baseUrl: url, getToken: () => token, onUnauthorized: () => {} });
+  const client = createHttpClient({
+    baseUrl: url,
+    getToken: () => token,
+    onUnauthorized: () => {},
+  });
+  // A test that blocks the event loop misses the server closing an idle connection, then reuses it.
+  client.defaults.httpAgent = new Agent({ keepAlive: false });
+  return client;
 }
 
 /** A signed-in user who calls the API directly, as one device. */
