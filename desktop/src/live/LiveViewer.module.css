@@ -2,18 +2,16 @@
   position: absolute;
   inset: var(--space-lg);
   display: flex;
-  flex-direction: column;
-  align-items: flex-end;
+  flex-direction: row-reverse;
+  align-items: flex-start;
   gap: var(--space-sm);
+  container-type: size;
   pointer-events: none;
 }
 
+/* The picture sets the tile's width, whichever way the phone is held. */
 .tile {
-  display: flex;
-  flex-direction: column;
-  width: min(100%, max(280px, 34%));
-  min-height: 0;
-  max-height: 70%;
+  min-width: 0;
   overflow: hidden;
   border: var(--size-border) solid var(--color-divider);
   border-radius: var(--radius-card);
@@ -22,15 +20,12 @@
   pointer-events: auto;
 }
 
-.enlarged {
-  width: min(100%, max(280px, 75%));
-  max-height: 100%;
-}
-
 .header {
   display: flex;
   align-items: center;
+  min-width: 220px;
   padding-left: var(--space-md);
+  contain: inline-size;
 }
 
 .liveIcon {
@@ -47,7 +42,14 @@
 }
 
 .video {
-  width: 100%;
-  min-height: 0;
+  display: block;
+  min-width: 100%;
+  max-width: 40cqw;
+  max-height: 64cqh;
   background: var(--camera-background);
+}
+
+.enlarged .video {
+  max-width: 75cqw;
+  max-height: calc(100cqh - var(--control-height) - 2 * var(--size-border));
 }

@@ -112,7 +112,6 @@ export class LiveBroadcast {
     for (const track of stream.getVideoTracks()) {
       const { sender } = peer.addTransceiver(track, {
         direction: 'sendonly',
-        streams: [stream],
         sendEncodings: [{ maxBitrate: MAX_BITS_PER_SECOND }],
       });
       // A label must stay legible, so a weak network costs frames and not pixels.

@@ -1,8 +1,8 @@
 import { CameraView } from 'expo-camera';
+import Signal from 'lucide-react-native/icons/signal';
 import SignalHigh from 'lucide-react-native/icons/signal-high';
-import SignalLow from 'lucide-react-native/icons/signal-low';
-import SignalMedium from 'lucide-react-native/icons/signal-medium';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -16,7 +16,7 @@ import { cameraColors, radius, sizes, spacing } from '@/ui/tokens';
 import { cameraSwitched, selectCameraFacing, selectLiveStatus, selectStreamUrl } from './liveSlice';
 
 const MIN_HEIGHT = 160;
-const QUALITY_ICONS = { good: SignalHigh, fair: SignalMedium, poor: SignalLow };
+const QUALITY_ICONS = { good: Signal, fair: SignalHigh, poor: TriangleAlert };
 
 interface LiveViewfinderProps {
   /** Must be false while a session is active: the preview and WebRTC can't share the camera. */

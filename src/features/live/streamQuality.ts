@@ -16,23 +16,23 @@ interface RtpStats {
 
 /** Best first. The camera is asked for 720p at 15 frames a second. */
 const THRESHOLDS = [
-  { level: 'good', minFrameRate: 10, maxFractionLost: 0.03, maxRoundTripSec: 0.25 },
-  { level: 'fair', minFrameRate: 5, maxFractionLost: 0.1, maxRoundTripSec: 0.6 },
+  { level: 'good', minFrameRate: 8, maxFractionLost: 0.03, maxRoundTripSec: 0.25 },
+  { level: 'fair', minFrameRate: 4, maxFractionLost: 0.1, maxRoundTripSec: 0.6 },
 ] as const;
 
-/** Returns null until a frame has been sent. */
+/** Returns null until the desktop has reported on its first frames. */
 export function getStreamQuality(stats: RtpStats[]): StreamQuality | null {
   const sent = stats.find(({ type }) => type === 'outbound-rtp');
   const received = stats.find(({ type }) => type === 'remote-inbound-rtp');
-  if (!sent?.frameWidth || !sent.frameHeight) {
+  if (!sent?.frameWidth || !sent.frameHeight || !received) {
     return null;
   }
 
   const threshold = THRESHOLDS.find(
     ({ minFrameRate, maxFractionLost, maxRoundTripSec }) =>
       (sent.framesPerSecond ?? 0) >= minFrameRate &&
-      (received?.fractionLost ?? 0) <= maxFractionLost &&
-      (received?.roundTripTime ?? 0) <= maxRoundTripSec,
+      (received.fractionLost ?? 0) <= maxFractionLost &&
+      (received.roundTripTime ?? 0) <= maxRoundTripSec,
   );
   return {
     level: threshold?.level ?? 'poor',

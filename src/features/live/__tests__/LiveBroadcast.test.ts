@@ -38,6 +38,7 @@ it('rates the quality from the statistics', async () => {
   const { media, getStatus } = await startLive();
   media.peers[0].stats = [
     { type: 'outbound-rtp', frameWidth: 1280, frameHeight: 720, framesPerSecond: 15 },
+    { type: 'remote-inbound-rtp', fractionLost: 0 },
   ];
 
   await advanceTime(1000);

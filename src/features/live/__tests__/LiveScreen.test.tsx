@@ -44,6 +44,7 @@ it('shows the measured quality while live', async () => {
   const { services } = await connectLive();
   services.liveMedia.peers[0].stats = [
     { type: 'outbound-rtp', frameWidth: 1280, frameHeight: 720, framesPerSecond: 6 },
+    { type: 'remote-inbound-rtp', fractionLost: 0 },
   ];
 
   await advanceApp(1000);
