@@ -1,7 +1,12 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { signedIn, signedOut } from '@/features/auth/actions';
-import { selectDeviceId, selectIsSignedIn, selectToken } from '@/features/auth/authSlice';
+import {
+  selectDeviceId,
+  selectIsSignedIn,
+  selectToken,
+  selectUser,
+} from '@/features/auth/authSlice';
 import { stateRestored } from '@/store/actions';
 import type { ListenerSetup } from '@/store/types';
 
@@ -29,6 +34,14 @@ export const startConnectionListeners: ListenerSetup = (context) => {
 
   startListening({
     predicate: (_action, state, previousState) => selectToken(state) !== selectToken(previousState),
+    effect: restartSocket,
+  });
+
+  // The server refuses the socket of a user who still has a temporary password.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectUser(previousState)?.mustChangePassword === true &&
+      selectUser(state)?.mustChangePassword === false,
     effect: restartSocket,
   });
 

@@ -10,6 +10,8 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsAccountEmpty } from '@/features/admin/useIsAccountEmpty';
+import { WelcomeScreen } from '@/features/admin/WelcomeScreen';
 import { selectConnectionStatus } from '@/features/connection/connectionSlice';
 import { Scanner } from '@/features/scanner/Scanner';
 import { useAppSelector } from '@/store/hooks';
@@ -31,7 +33,10 @@ export function CheckInScreen(): ReactElement {
   const isOffline = useAppSelector(selectConnectionStatus) === 'offline';
   const { isPending, errorMessage, readBarcode } = useCheckInReader();
   const [isTyping, setIsTyping] = useState(false);
+  const isAccountEmpty = useIsAccountEmpty();
   useOpenHomeWhenPaired();
+
+  if (isAccountEmpty) return <WelcomeScreen />;
 
   function renderActions(variant: 'camera' | 'secondary'): ReactElement {
     return (
@@ -101,7 +106,7 @@ const styles = StyleSheet.create({
   titlePill: {
     justifyContent: 'center',
     minHeight: sizes.cameraTouchTarget,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     backgroundColor: cameraColors.control,
     borderRadius: radius.pill,
   },

@@ -7,7 +7,10 @@ import { ChoiceSheet } from '@/ui/ChoiceSheet';
 
 import { languageSelected, selectLanguage } from './settingsSlice';
 
-const CHOICES = LANGUAGES.map((language) => ({ value: language, label: LANGUAGE_NAMES[language] }));
+export const LANGUAGE_CHOICES = LANGUAGES.map((language) => ({
+  value: language,
+  label: LANGUAGE_NAMES[language],
+}));
 
 interface LanguageSheetProps {
   isVisible: boolean;
@@ -23,7 +26,7 @@ export function LanguageSheet(props: LanguageSheetProps): ReactElement {
     <ChoiceSheet
       {...props}
       title={t('language')}
-      choices={CHOICES}
+      choices={LANGUAGE_CHOICES}
       value={language}
       onChange={(choice) => dispatch(languageSelected(choice))}
     />

@@ -7,6 +7,7 @@ import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useGetTeamQuery } from '@/features/admin/team/teamApi';
 import { selectAccount } from '@/features/auth/authSlice';
 import { useGetPairingsQuery } from '@/features/pairing/pairingsApi';
 import { useGetWorkstationsQuery } from '@/features/workstations/workstationsApi';
@@ -27,6 +28,7 @@ export function WarehouseSection(): ReactElement {
     refetchOnReconnect: true,
   };
   const pairings = useGetPairingsQuery(undefined, queryOptions).data;
+  const members = useGetTeamQuery(undefined, queryOptions).data?.items;
   const workstations = useGetWorkstationsQuery(undefined, queryOptions).data?.filter(
     (workstation) => !workstation.isArchived,
   );
@@ -57,7 +59,12 @@ export function WarehouseSection(): ReactElement {
           }
           onPress={() => router.push('/admin/workstations')}
         />
-        <Row icon={Users} title={t('warehouse.team')} onPress={() => router.push('/admin/team')} />
+        <Row
+          icon={Users}
+          title={t('warehouse.team')}
+          value={members?.filter((member) => member.isActive).length.toString()}
+          onPress={() => router.push('/admin/team')}
+        />
         <Row
           icon={Warehouse}
           title={t('warehouse.account')}

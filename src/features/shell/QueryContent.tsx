@@ -7,9 +7,16 @@ import { Banner } from '@/ui/Banner';
 import { ErrorState } from '@/ui/ErrorState';
 import { SkeletonList } from '@/ui/SkeletonList';
 
+/** The result of an RTK Query hook. */
+export interface Query<Data> {
+  data?: Data;
+  error?: unknown;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
+
 interface QueryContentProps<Data> {
-  /** The result of an RTK Query hook. */
-  query: { data?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown };
+  query: Query<Data>;
   children: (data: Data) => ReactNode;
 }
 

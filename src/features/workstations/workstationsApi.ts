@@ -10,7 +10,21 @@ export const workstationsApi = baseApi
         transformResponse: ({ items }: Schemas['WorkstationList']) => items,
         providesTags: ['Workstations'],
       }),
+      updateWorkstation: build.mutation<Workstation, { id: string } & Schemas['WorkstationUpdate']>(
+        {
+          query: ({ id, ...data }) => ({ url: `/workstations/${id}`, method: 'PATCH', data }),
+          invalidatesTags: ['Workstations'],
+        },
+      ),
+      revokeWorkstation: build.mutation<Workstation, string>({
+        query: (id) => ({ url: `/workstations/${id}/token`, method: 'DELETE' }),
+        invalidatesTags: ['Workstations'],
+      }),
     }),
   });
 
-export const { useGetWorkstationsQuery } = workstationsApi;
+export const {
+  useGetWorkstationsQuery,
+  useUpdateWorkstationMutation,
+  useRevokeWorkstationMutation,
+} = workstationsApi;

@@ -1,0 +1,1 @@
+export { TimeZoneScreen as default } from '@/features/admin/account/TimeZoneScreen';

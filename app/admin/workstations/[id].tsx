@@ -1,0 +1,1 @@
+export { WorkstationScreen as default } from '@/features/admin/workstations/WorkstationScreen';

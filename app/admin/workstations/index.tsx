@@ -1,0 +1,1 @@
+export { WorkstationsScreen as default } from '@/features/admin/workstations/WorkstationsScreen';

@@ -1,0 +1,1 @@
+export { NewWorkstationScreen as default } from '@/features/admin/workstations/NewWorkstationScreen';
