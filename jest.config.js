@@ -41,7 +41,7 @@ const createUiProject = (platform) => ({
 });
 
 module.exports = {
-  // The first test of a screen suite includes transforming every route.
+  // The first test of a screen suite also transforms React Native's lazily loaded modules.
   testTimeout: 120_000,
   projects: [
     {

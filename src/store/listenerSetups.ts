@@ -9,12 +9,14 @@ import { startSynchronization } from '@/features/connection/synchronization';
 import { startLiveListeners } from '@/features/live/liveListeners';
 import { startOrdersListeners } from '@/features/orders/ordersListeners';
 import { startPairingListeners } from '@/features/pairing/pairingListeners';
+import { startLanguageListener } from '@/features/settings/languageListener';
 import { startSettingsListeners } from '@/features/settings/settingsListeners';
 
 import { startPersistence } from './persistence';
 import type { ListenerSetup } from './types';
 
 export const listenerSetups: ListenerSetup[] = [
+  startLanguageListener,
   startPersistence,
   startActivityListeners,
   startAlertListeners,

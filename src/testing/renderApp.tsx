@@ -1,9 +1,13 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/features/shell/AppProviders';
 
 import { advanceTime, startPhone, type Phone } from './startPhone';
+
+// Loaded with this module, so that a cold Babel cache doesn't use up the first test's timeout.
+const routes = getMockContext('./app');
+routes.keys().forEach((fileName) => routes(fileName));
 
 type RenderAppOptions = Parameters<typeof startPhone>[0] & { url?: string };
 

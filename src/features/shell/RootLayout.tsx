@@ -1,13 +1,10 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useLayoutEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { AlertEffects } from '@/features/alerts/AlertEffects';
 import { FailureAnnouncer } from '@/features/commands/FailureAnnouncer';
-import { selectLanguage } from '@/features/settings/settingsSlice';
-import { i18n } from '@/i18n';
-import { useAppSelector } from '@/store/hooks';
 import { useColors } from '@/ui/theme';
 import { ToastProvider } from '@/ui/Toast';
 
@@ -16,13 +13,8 @@ import { useIsAppReady } from './useIsAppReady';
 
 export function RootLayout(): ReactElement | null {
   const isReady = useIsAppReady();
-  const language = useAppSelector(selectLanguage);
   const { background } = useColors();
   const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
-
-  useLayoutEffect(() => {
-    void i18n.changeLanguage(language);
-  }, [language]);
 
   if (!isReady) return null;
   return (

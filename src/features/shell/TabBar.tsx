@@ -10,9 +10,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { selectIsLiveActive } from '@/features/live/liveSlice';
 import { selectIsPaired } from '@/features/pairing/pairingSlice';
 import { useAppSelector } from '@/store/hooks';
 import { Icon } from '@/ui/Icon';
+import { StatusDot } from '@/ui/StatusDot';
 import { Text } from '@/ui/Text';
 import { createThemedStyles, useColors } from '@/ui/theme';
 import { radius, sizes, spacing } from '@/ui/tokens';
@@ -37,6 +39,7 @@ export function TabBar({ state, emitter, insets }: BottomTabBarProps): ReactElem
   const styles = useStyles();
   const router = useRouter();
   const isPaired = useAppSelector(selectIsPaired);
+  const isLiveActive = useAppSelector(selectIsLiveActive);
   const currentRoute = state.routes[state.index];
 
   function openTab({ name, href, needsPairing }: (typeof TABS)[number]): void {
@@ -60,6 +63,7 @@ export function TabBar({ state, emitter, insets }: BottomTabBarProps): ReactElem
             icon={tab.icon}
             isSelected={tab.name === currentRoute?.name}
             isAction={tab.name === 'scan'}
+            status={tab.name === 'live' && isLiveActive ? t('liveIsOn') : undefined}
             onPress={() => openTab(tab)}
           />
         ))}
@@ -74,10 +78,19 @@ interface TabButtonProps {
   isSelected: boolean;
   /** Opens a full screen instead of switching tabs. */
   isAction: boolean;
+  /** Drawn as a dot, and spoken by screen readers. */
+  status?: string;
   onPress: () => void;
 }
 
-function TabButton({ label, icon, isSelected, isAction, onPress }: TabButtonProps): ReactElement {
+function TabButton({
+  label,
+  icon,
+  isSelected,
+  isAction,
+  status,
+  onPress,
+}: TabButtonProps): ReactElement {
   const colors = useColors();
   const styles = useStyles();
   const color = isSelected ? 'textPrimary' : 'textSecondary';
@@ -87,6 +100,7 @@ function TabButton({ label, icon, isSelected, isAction, onPress }: TabButtonProp
       role={isAction ? 'button' : 'tab'}
       aria-label={label}
       aria-selected={isSelected}
+      accessibilityHint={status}
       onPress={onPress}
       style={styles.tab}
     >
@@ -96,6 +110,11 @@ function TabButton({ label, icon, isSelected, isAction, onPress }: TabButtonProp
           color={colors[isAction ? 'textOnPrimary' : color]}
           strokeWidth={isSelected ? 2.5 : 2}
         />
+        {status && (
+          <View style={styles.statusDot}>
+            <StatusDot tone="success" size={8} />
+          </View>
+        )}
       </View>
       <Text variant="tab" color={color} numberOfLines={1} adjustsFontSizeToFit>
         {label}
@@ -119,5 +138,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.xs + spacing.xxs,
   },
   icon: { alignItems: 'center', justifyContent: 'center', width: 56, height: 36 },
+  statusDot: { position: 'absolute', top: spacing.xs, right: spacing.sm },
   actionIcon: { backgroundColor: colors.textPrimary, borderRadius: radius.card },
 }));

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createLiveServer } from '@/features/live/__tests__/liveServer';
 import { FakeServer } from '@/testing/FakeServer';
 import { buildUser } from '@/testing/fixtures';
 import { advanceApp, press, renderApp, runInApp } from '@/testing/renderApp';
@@ -70,6 +71,16 @@ describe('route guards', () => {
 });
 
 describe('tab bar', () => {
+  it('marks the Live tab while Live runs behind another tab', async () => {
+    await renderApp({ url: '/live', server: createLiveServer() });
+    expect(screen.queryByHintText('Live is on')).toBeNull();
+
+    await press('Connect');
+    await press('Home', 'tab');
+
+    expect(screen.getByHintText('Live is on')).toHaveTextContent('Live');
+  });
+
   it('selects the pressed tab', async () => {
     const app = await renderApp();
 
