@@ -1,8 +1,11 @@
 """The socket handshake and disconnect."""
 
+import logging
+
 from flask import request
 from socketio.exceptions import ConnectionRefusedError as HandshakeRefusedError
 from sqlalchemy import delete
+from sqlalchemy.exc import SQLAlchemyError
 
 from packreel.api.error_handling import convert_exception
 from packreel.api.errors import UnauthorizedError
@@ -26,6 +29,8 @@ from packreel.realtime.schemas import ServerClock, SocketHandshake
 from packreel.realtime.server import add_to_room, socketio
 from packreel.workstations.presence import mark_offline, mark_online
 
+logger = logging.getLogger(__name__)
+
 
 @socketio.on("connect")
 def handle_connect(auth: object) -> None:
@@ -38,12 +43,11 @@ def handle_connect(auth: object) -> None:
 
 @socketio.on("disconnect")
 def handle_disconnect(_reason: str) -> None:
-    match get_connection():
-        case RecorderConnection(socket_id, workstation):
-            mark_offline(workstation.id, socket_id)
-        case UserConnection(socket_id):
-            db.session.execute(delete(UserSocketRow).filter_by(socket_id=socket_id))
-            db.session.commit()
+    try:
+        close_connection(get_connection())
+    except SQLAlchemyError as error:
+        # If this handler raises, python-socketio keeps the socket in its rooms forever.
+        logger.error("could not record a disconnect: %s", error)
 
 
 @handle_event("clock")
@@ -78,3 +82,12 @@ def open_user_connection(
         if pairing := find_device_pairing(user, device_id):
             add_to_room(socket_id, rooms.get_phones_room(pairing.workstation_id))
     return UserConnection(socket_id, user, device_id)
+
+
+def close_connection(connection: Connection | None) -> None:
+    match connection:
+        case RecorderConnection(socket_id, workstation):
+            mark_offline(workstation.id, socket_id)
+        case UserConnection(socket_id):
+            db.session.execute(delete(UserSocketRow).filter_by(socket_id=socket_id))
+            db.session.commit()

@@ -56,7 +56,9 @@ def record_heartbeat(
     ).first()
     if stored is None:
         raise UnauthorizedError
-    if tuple(stored) == (socket_id, state.fault, state.pending_upload_count):
+    # A replaced socket can still deliver a heartbeat, and must not take the workstation back.
+    is_replaced = stored.socket_id not in (None, socket_id)
+    if is_replaced or tuple(stored) == (socket_id, state.fault, state.pending_upload_count):
         db.session.commit()
         return
     update_workstations(

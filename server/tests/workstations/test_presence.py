@@ -1,4 +1,7 @@
+from unittest.mock import Mock
+
 from packreel.scans.tasks import sweep_scans
+from packreel.workstations import presence
 
 
 def get_workstation(phone):
@@ -21,6 +24,19 @@ def test_new_socket_replaces_the_previous_one(phone, recorder):
     recorder.connect()
 
     assert not previous_socket.is_connected()
+    assert get_workstation(phone)["online"] is True
+
+
+def test_late_heartbeat_of_a_replaced_socket_leaves_the_recorder_online(
+    phone, recorder, monkeypatch
+):
+    monkeypatch.setattr(presence, "disconnect_socket", Mock())
+    previous_socket = recorder.socket
+    recorder.connect()
+
+    previous_socket.emit("recorder:state", {"openEventIds": []})
+    previous_socket.disconnect()
+
     assert get_workstation(phone)["online"] is True
 
 
