@@ -29,8 +29,10 @@ export class FakeRecorder {
   private readonly handledCommands = new Set<string>();
   private readonly openEventIds = new Set<string>();
   private openScan: { eventId: string; scannedAt: number } | null = null;
+  private latestScannedAt = 0;
   private fault: WorkstationFault | null = null;
   private reportQueue: Promise<unknown> = Promise.resolve();
+  private uploadQueue: Promise<unknown> = Promise.resolve();
   private heartbeatTimer: NodeJS.Timeout | undefined;
 
   constructor(
@@ -88,11 +90,20 @@ export class FakeRecorder {
     if (!this.openScan) return;
     const { eventId, scannedAt } = this.openScan;
     this.openScan = null;
-    const videoDurationSec = Math.max(1, Math.round((stoppedAt - scannedAt) / 1000));
+    await this.saveClip(eventId, stoppedAt - scannedAt);
+  }
+
+  private async saveClip(eventId: string, durationMs: number): Promise<void> {
+    const videoDurationSec = Math.max(1, Math.round(durationMs / 1000));
     await this.reportStatus({ eventId, status: 'saved', videoDurationSec });
     this.openEventIds.delete(eventId);
     const { video } = this.options;
-    if (video) await this.enqueue(() => this.uploadVideo(eventId, video));
+    if (!video) return;
+    // As on the real recorder, an upload never delays a report.
+    this.uploadQueue = this.uploadQueue.then(() =>
+      this.sendWithRetries(() => this.uploadVideo(eventId, video)),
+    );
+    await this.uploadQueue;
   }
 
   private handleCommand(command: RecorderCommand): void {
@@ -115,9 +126,15 @@ export class FakeRecorder {
 
   private startRecording(eventId: string, scannedAt: number): Promise<unknown> {
     const report = this.reportStatus({ eventId, status: 'recording' });
-    void this.stopRecording(scannedAt);
-    this.openScan = { eventId, scannedAt };
     this.openEventIds.add(eventId);
+    if (scannedAt < this.latestScannedAt) {
+      // A redelivered scan doesn't interrupt a newer one.
+      void this.saveClip(eventId, this.latestScannedAt - scannedAt);
+    } else {
+      void this.stopRecording(scannedAt);
+      this.openScan = { eventId, scannedAt };
+      this.latestScannedAt = scannedAt;
+    }
     return report;
   }
 
@@ -137,18 +154,21 @@ export class FakeRecorder {
     });
   }
 
-  /** Sends in order, and retries until the server answers or `disconnect` is called. */
+  /** Sends after every earlier report. */
   private enqueue(send: () => Promise<unknown>): Promise<unknown> {
-    this.reportQueue = this.reportQueue.then(async () => {
-      while (this.heartbeatTimer) {
-        try {
-          return await send();
-        } catch (error) {
-          if (!isRetryableError(error)) throw error;
-          await delay(RETRY_DELAY_MS);
-        }
-      }
-    });
+    this.reportQueue = this.reportQueue.then(() => this.sendWithRetries(send));
     return this.reportQueue;
+  }
+
+  /** Retries until the server answers or `disconnect` is called. */
+  private async sendWithRetries(send: () => Promise<unknown>): Promise<unknown> {
+    while (this.heartbeatTimer) {
+      try {
+        return await send();
+      } catch (error) {
+        if (!isRetryableError(error)) throw error;
+        await delay(RETRY_DELAY_MS);
+      }
+    }
   }
 }
