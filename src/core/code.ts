@@ -1,4 +1,4 @@
-export const MAX_CODE_LENGTH = 64;
+const MAX_CODE_LENGTH = 64;
 
 export type CodeRejection = 'empty' | 'too_long';
 export type ParsedCode =
@@ -10,7 +10,9 @@ const AIM_PREFIX = /^(\][A-Za-z][0-9])+/;
 
 /** Returns the same text for a label however it was scanned or typed. Letter case is kept. */
 export function normalizeCode(input: string): string {
-  return input.normalize('NFKC').replace(NON_PRINTING_CHARACTERS, '').replace(AIM_PREFIX, '');
+  const printableText = input.normalize('NFKC').replace(NON_PRINTING_CHARACTERS, '');
+  // The removal can leave a letter beside its combining mark.
+  return printableText.normalize('NFKC').replace(AIM_PREFIX, '');
 }
 
 /** Normalizes `input` and checks its length in code points. A long code is never truncated. */

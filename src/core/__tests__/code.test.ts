@@ -9,6 +9,7 @@ describe('normalizeCode', () => {
     [']d201040063813339', '01040063813339'],
     [' ]Q3SPXVN04\r\n', 'SPXVN04'],
     [' spxvn 0482 1357 7301 ', 'spxvn048213577301'],
+    ['e\u200b\u0301', '\u00e9'],
     ['ＳＰＸ１２３\u3000４', 'SPX1234'],
     ['\ufeffSPX\u200b12\u00a03\u0000', 'SPX123'],
   ])('turns %j into %j', (input, expected) => {

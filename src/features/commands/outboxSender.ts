@@ -88,11 +88,15 @@ export const startOutboxSender: ListenerSetup = ({
     effect: async (_action, listener) => {
       isDraining = true;
       try {
+        // A command is stored before it is sent, so that a crash can't make the phone forget it.
+        await listener.pause(documents.outbox.flush());
         let failureCount = 0;
-        for (let entry; (entry = selectNextEntry(getState()));) {
-          // A fresh entry is on disk before it is sent, so that a crash can't make the phone forget it.
-          if (entry.status === 'sending') await listener.pause(documents.outbox.flush());
-          if (entry !== selectNextEntry(getState())) continue;
+        while (true) {
+          // Only a fresh entry waits for storage again; a backlog would drain at the disk's speed.
+          const isFresh = selectNextEntry(getState())?.status === 'sending';
+          if (isFresh) await listener.pause(documents.outbox.flush());
+          const entry = selectNextEntry(getState());
+          if (!entry) return;
 
           if (await listener.pause(dispatch(deliverEntry(entry)))) {
             failureCount = 0;

@@ -83,33 +83,42 @@ function isFreshScan({ scan, previous, entry }: ScanChange, origin: Origin): boo
   return origin === 'live' && !isFinalStatus(scan.status) && delayMs <= MAX_VERDICT_DELAY_MS;
 }
 
+function announceChange(change: ScanChange, origin: Origin, stateBefore: RootState): AppThunk {
+  return (dispatch) => {
+    const { scan, previous, entry } = change;
+    if (scan.isDeleted) return;
+    const isOwn = scan.userId === selectUserId(stateBefore);
+    // A scan that had already ended when the phone first saw it is history, not news.
+    const wasKnown = entry !== undefined || previous !== undefined;
+
+    if (scan.status === 'failed') {
+      const isNewFailure = wasKnown && previous?.status !== 'failed';
+      if (isNewFailure && (isOwn || origin === 'live')) dispatch(announceFailure(scan));
+      return;
+    }
+    if (isFreshScan(change, origin)) {
+      dispatch(announceVerdict(change, stateBefore));
+    } else if (entry && scan.isDuplicate) {
+      // The verdict of a long-queued scan is too late for a tone, but a duplicate must be noticed.
+      dispatch(addNotice(scan, { type: 'duplicate' }));
+    }
+    if (wasKnown && isOwn && scan.isPartial && !previous?.isPartial) {
+      dispatch(addNotice(scan, { type: 'partial' }));
+    }
+  };
+}
+
 /** The only way in for the server's copies of scans: stores them, and announces what is news. */
 export function receiveScans(scans: ScanEvent[], origin: Origin): AppThunk {
   return (dispatch, getState) => {
     const stateBefore = getState();
-    const userId = selectUserId(stateBefore);
     // After a sign-out the entry stays in the outbox, and its user gets the outcome on a retry.
-    if (!userId) return;
+    if (!selectUserId(stateBefore)) return;
 
     const changes = getChanges(stateBefore, scans);
     if (changes.length > 0) dispatch(scansTracked(changes.map(({ scan }) => scan)));
     dispatch(scansReceived(scans));
 
-    for (const change of changes) {
-      const { scan, previous, entry } = change;
-      const isOwn = scan.userId === userId;
-      const isWatched = Boolean(entry ?? previous) && (isOwn || origin === 'live');
-      if (scan.isDeleted) continue;
-      if (scan.status === 'failed') {
-        if (isWatched && previous?.status !== 'failed') dispatch(announceFailure(scan));
-        continue;
-      }
-      if (isFreshScan(change, origin)) dispatch(announceVerdict(change, stateBefore));
-      // The verdict of a long-queued scan is too late for a tone, but a duplicate must be noticed.
-      else if (entry && scan.isDuplicate) dispatch(addNotice(scan, { type: 'duplicate' }));
-      if (isWatched && isOwn && scan.isPartial && !previous?.isPartial) {
-        dispatch(addNotice(scan, { type: 'partial' }));
-      }
-    }
+    for (const change of changes) dispatch(announceChange(change, origin, stateBefore));
   };
 }
