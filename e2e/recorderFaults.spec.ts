@@ -151,3 +151,15 @@ test('a second tab waits, and takes over when the first one closes', async ({ op
   await page.close();
   await expect(secondPage.getByRole('heading', { name: 'Ready to record' })).toBeVisible();
 });
+
+test('an address without HTTPS is refused before anyone signs in', async ({
+  server,
+  openDesktop,
+}) => {
+  const { page } = await openDesktop({
+    args: ['--host-resolver-rules=MAP packreel.test 127.0.0.1'],
+    baseURL: server.url.replace('localhost', 'packreel.test'),
+  });
+
+  await expect(page.getByText("This address can't use the camera")).toBeVisible();
+});

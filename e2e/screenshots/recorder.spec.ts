@@ -24,6 +24,11 @@ test('Set-up', async ({ warehouse, connectFakeRecorder, openDesktop }) => {
 
 test('Recorder', async ({ warehouse, workstation, openRecorder }) => {
   const { page, camera } = await openRecorder();
+  // Chromium names a fake camera after its file.
+  await page.addInitScript(() =>
+    Object.defineProperty(MediaDeviceInfo.prototype, 'label', { value: 'Overhead camera' }),
+  );
+  await page.reload();
   await waitForReady(page);
   await page.getByTestId('check-in-code').waitFor();
   await captureDesktop(page, 'recorder-empty');

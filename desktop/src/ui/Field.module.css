@@ -55,8 +55,14 @@
   cursor: pointer;
 }
 
-.control:has(> :is(input, select):disabled) {
-  opacity: 0.5;
+.control:has(> :disabled) {
+  border-color: var(--color-divider);
+  color: var(--color-text-secondary);
+}
+
+.control > select:disabled {
+  opacity: 1;
+  cursor: default;
 }
 
 /* An icon before the control leads; one after it is a select's arrow. */

@@ -107,7 +107,7 @@ export class Camera {
     const { width, height } = QUALITY_PRESETS[settings.quality];
     const deviceId = settings.deviceId ?? this.lastDeviceId;
     const promptTimer = setTimeout(
-      () => this.state.set({ stream: null, fault: 'camera_denied' }),
+      () => this.state.set({ stream: null, fault: this.state.get().fault ?? 'camera_denied' }),
       PERMISSION_TIMEOUT_MS,
     );
     try {

@@ -1,4 +1,5 @@
 import { isStorageFullError, openClipFile } from '../clips/clipFiles';
+import type { Interruption } from '../clips/timeline';
 import { Observable } from '../Observable';
 import { CaptureSession, type SessionEndReason } from './CaptureSession';
 import { ClipWriter } from './ClipWriter';
@@ -7,7 +8,7 @@ import { loadOverlayFonts } from './overlayFonts';
 import type { OverlaySettings } from './overlayText';
 import { PacketBuffer } from './PacketBuffer';
 
-export type WriteEvent = 'first_write' | 'storage_full' | 'recorder_error';
+export type WriteEvent = 'first_write' | Interruption;
 
 /** Runs in a worker, which the browser doesn't throttle while the window is minimized. */
 export class CaptureEngine {
@@ -62,8 +63,11 @@ export class CaptureEngine {
     };
     const file = await openClipFile(eventId, 'log').catch(onError);
     if (!file) return;
-    const onFirstWrite = (): void => this.onWriteEvent(eventId, 'first_write');
-    const writer = new ClipWriter(file, { onFirstWrite, onError });
+    const writer = new ClipWriter(file, {
+      onFirstWrite: () => this.onWriteEvent(eventId, 'first_write'),
+      onSessionChange: () => this.onWriteEvent(eventId, 'camera_unavailable'),
+      onError,
+    });
     this.writers.set(eventId, writer);
     this.buffer
       .selectClipPackets(scannedAt, this.activeSessionId)

@@ -4,6 +4,8 @@ import type { BufferedPacket } from './PacketBuffer';
 
 export interface ClipWriterListener {
   onFirstWrite(): void;
+  /** Called when the camera has restarted, so that no further packet fits the clip. */
+  onSessionChange(): void;
   onError(error: unknown): void;
 }
 
@@ -11,7 +13,7 @@ export interface ClipWriterListener {
 export class ClipWriter {
   private size = 0;
   private sessionId: number | null = null;
-  private hasFailed = false;
+  private hasEnded = false;
 
   constructor(
     private readonly file: FileSystemSyncAccessHandle,
@@ -20,12 +22,17 @@ export class ClipWriter {
 
   append(packet: BufferedPacket): void {
     this.sessionId ??= packet.sessionId;
-    if (this.hasFailed || packet.sessionId !== this.sessionId) return;
+    if (this.hasEnded) return;
+    if (packet.sessionId !== this.sessionId) {
+      this.hasEnded = true;
+      this.listener.onSessionChange();
+      return;
+    }
     const record = encodeRecord(packet);
     try {
       writeBytes(this.file, record, this.size);
     } catch (error) {
-      this.hasFailed = true;
+      this.hasEnded = true;
       this.listener.onError(error);
       return;
     }

@@ -1,5 +1,6 @@
 .preview {
   position: relative;
+  container-type: size;
   display: grid;
   flex: 1;
   min-height: 240px;
@@ -20,11 +21,18 @@
 }
 
 /* Never cropped: the packer has to see exactly what the video will show. */
-.video {
+.picture {
+  --aspect-ratio: 16 / 9;
+  position: relative;
+  place-self: center;
+  width: min(100cqw, 100cqh * var(--aspect-ratio));
+  aspect-ratio: var(--aspect-ratio);
+}
+
+.picture > video {
   position: absolute;
   width: 100%;
   height: 100%;
-  object-fit: contain;
 }
 
 .overlayText {

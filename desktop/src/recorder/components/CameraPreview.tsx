@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type CSSProperties, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LiveViewer } from '../../live/LiveViewer';
@@ -37,17 +37,12 @@ function CameraVideo({ stream }: { stream: MediaStream }): ReactElement {
   useEffect(() => {
     if (videoRef.current) videoRef.current.srcObject = stream;
   }, [stream]);
+  const aspectRatio = stream.getVideoTracks()[0]?.getSettings().aspectRatio;
   return (
-    <>
-      <video
-        ref={videoRef}
-        autoPlay
-        muted
-        aria-label={t('camera.preview')}
-        className={styles.video}
-      />
+    <div className={styles.picture} style={{ '--aspect-ratio': aspectRatio } as CSSProperties}>
+      <video ref={videoRef} autoPlay muted aria-label={t('camera.preview')} />
       <OverlayText />
-    </>
+    </div>
   );
 }
 

@@ -7,7 +7,7 @@ import { COMMAND_TYPES } from '@/core/commandTypes';
 import { Select } from '../../ui/Select';
 import { TextField } from '../../ui/TextField';
 import type { ScanRefusal } from '../scanner/DesktopScanner';
-import { useUsbScanner } from '../scanner/useUsbScanner';
+import { useUsbScanner } from '../../usbScanner/useUsbScanner';
 import { useObservable } from '../useObservable';
 import { useRecorder } from './RecorderContext';
 import styles from './ScanForm.module.css';

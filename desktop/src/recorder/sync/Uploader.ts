@@ -4,7 +4,7 @@ import { Backoff } from '../Backoff';
 import { isAwaitingUpload, type Clip } from '../clips/clip';
 import type { readVideoFile, removeClipFile } from '../clips/clipFiles';
 import type { ClipIndex } from '../clips/ClipIndex';
-import { Observable } from '../Observable';
+import { deriveObservable, Observable } from '../Observable';
 import { getRejectionCode, type RecorderApi } from './recorderApi';
 
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -31,6 +31,10 @@ export class Uploader {
   async run(): Promise<never> {
     const { index, isConnected } = this.options;
     isConnected.subscribe(() => this.backoff.reset());
+    // A new clip doesn't wait out the delay that another clip's failures have built up.
+    deriveObservable([index.clips], () => this.selectNextClip()?.eventId).subscribe(() =>
+      this.backoff.reset(),
+    );
     for (;;) {
       await index.clips.waitUntil(() => this.selectNextClip() !== undefined);
       await isConnected.waitUntil(Boolean);

@@ -86,6 +86,18 @@ test('a failing clip does not block the others', async () => {
   expect([...files]).toEqual(['broken']);
 });
 
+test("a new clip does not wait for another clip's backoff", async () => {
+  const { api, index, isConnected } = await startUploader(['broken']);
+  api.uploadVideo.mockRejectedValue(createRequestError('internal_error'));
+  isConnected.set(true);
+  await runUntil(() => api.uploadVideo.mock.calls.length === 8);
+
+  void index.add(buildSavedClip('new', { createdAt: 1000 }));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(api.uploadVideo.mock.lastCall[0]).toBe('new');
+});
+
 test('a receipt with another hash keeps the file', async () => {
   const { api, index, isConnected, files } = await startUploader(['a']);
   api.uploadVideo.mockResolvedValue({ sha256: 'another-hash' });
