@@ -10,7 +10,7 @@ import { cameraColors, radius } from '@/ui/tokens';
 import type { PlayableScan } from './playableScan';
 
 /** Leaves room on a short screen for the sliders that drive the preview. */
-const MAX_WINDOW_HEIGHT_FRACTION = 0.25;
+const WINDOW_HEIGHT_FRACTION = 0.24;
 
 function seekTo(player: VideoPlayer, positionSec: number): void {
   player.currentTime = positionSec;
@@ -24,7 +24,7 @@ interface FramePreviewProps {
 /** Shows the still frame at `positionSec`. */
 export function FramePreview({ video, positionSec }: FramePreviewProps): ReactElement {
   const { apiUrl } = useServices();
-  const { width, height } = useWindowDimensions();
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
   const [url] = useState(apiUrl + video.url);
   const player = useVideoPlayer(url, configureSilentPlayer);
   const [hasLoaded, setHasLoaded] = useState(false);
@@ -36,10 +36,7 @@ export function FramePreview({ video, positionSec }: FramePreviewProps): ReactEl
   useEffect(() => seekTo(player, positionSec), [player, positionSec, hasLoaded]);
 
   return (
-    <View
-      aria-hidden
-      style={[styles.frame, { height: Math.min(height * MAX_WINDOW_HEIGHT_FRACTION, width / 2) }]}
-    >
+    <View aria-hidden style={[styles.frame, { height, aspectRatio: video.width / video.height }]}>
       <VideoView
         player={player}
         nativeControls={false}
@@ -55,6 +52,8 @@ export function FramePreview({ video, positionSec }: FramePreviewProps): ReactEl
 
 const styles = StyleSheet.create({
   frame: {
+    alignSelf: 'center',
+    maxWidth: '100%',
     overflow: 'hidden',
     backgroundColor: cameraColors.background,
     borderRadius: radius.card,

@@ -10,14 +10,17 @@ import type { Order } from './order';
 import { ThumbnailImage } from './ThumbnailImage';
 import { VIDEO_ICONS } from './videoIcons';
 
-const THUMBNAIL_SIZE = 56;
+interface OrderThumbnailProps {
+  order: Order;
+  isSmall?: boolean;
+}
 
 /** A frame of the video, or an icon for its state. */
-export function OrderThumbnail({ order }: { order: Order }): ReactElement {
+export function OrderThumbnail({ order, isSmall = false }: OrderThumbnailProps): ReactElement {
   const colors = useColors();
   const styles = useStyles();
   return (
-    <View style={styles.thumbnail}>
+    <View style={[styles.thumbnail, isSmall && styles.small]}>
       <Icon icon={VIDEO_ICONS[getVideoAvailability(order)]} color={colors.textSecondary} />
       <ThumbnailImage order={order} />
     </View>
@@ -28,10 +31,11 @@ const useStyles = createThemedStyles((colors) => ({
   thumbnail: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
+    width: 56,
+    height: 56,
     overflow: 'hidden',
     backgroundColor: colors.surfaceMuted,
     borderRadius: radius.control,
   },
+  small: { width: 40, height: 40 },
 }));

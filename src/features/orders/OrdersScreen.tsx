@@ -35,6 +35,7 @@ export function OrdersScreen(): ReactElement {
     <Screen
       title={t('title')}
       isScrollable={false}
+      hasConnectionBanner={false}
       headerTrailing={
         <View style={styles.actions}>
           {isSupervisor && (

@@ -1,6 +1,6 @@
 import type { ScanDetail, ScanEvent, ScanPage } from '@/api/types';
 import { getCodeKey } from '@/core/code';
-import { baseApi } from '@/store/baseApi';
+import { baseApi } from '@/api/baseApi';
 
 import type { OrderFilter } from './orderFilter';
 

@@ -54,7 +54,9 @@ export function ScanChart({ buckets, range }: ScanChartProps): ReactElement | nu
   const heightPerScan = PLOT_HEIGHT / Math.max(...bars.map(({ scanCount }) => scanCount));
   const axisLabelStep = Math.ceil(bars.length / MAX_AXIS_LABEL_COUNT);
   const formatAxisLabel = ({ startsAt }: Bucket): string =>
-    range === 'today' ? formatTime(startsAt).slice(0, 2) : getDayKey(startsAt).slice(-2);
+    range === 'today'
+      ? formatTime(startsAt).slice(0, 2)
+      : String(Number(getDayKey(startsAt).slice(-2)));
   const describeBar = ({ startsAt, scanCount }: Bucket): string =>
     t('chart.bar', {
       period: (range === 'today' ? formatTime : formatDay)(startsAt),

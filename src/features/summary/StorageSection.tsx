@@ -38,7 +38,10 @@ function StorageCard({ usage }: { usage: StorageUsage }): ReactElement {
   const { t } = useTranslation('summary');
   const retentionDays = useAppSelector(selectAccount)?.retentionDays;
   const { usedBytes, freeBytes, videoCount, daysRemaining, isLow } = usage;
-  const usedText = t('storage.used', { size: formatBytes(usedBytes), count: videoCount });
+  const usedText =
+    videoCount === 0
+      ? t('storage.unused')
+      : t('storage.used', { size: formatBytes(usedBytes), count: videoCount });
   const free = formatBytes(freeBytes);
 
   function describeOutlook(): string {

@@ -35,6 +35,6 @@ export function Totals({ totals }: { totals: Summary['totals'] }): ReactElement 
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexBasis: '40%', flexGrow: 1, gap: 0, paddingVertical: spacing.md },
+  tile: { flexBasis: '40%', flexGrow: 1, gap: 0, padding: spacing.md },
   fullWidth: { flexBasis: '100%' },
 });

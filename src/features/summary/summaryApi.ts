@@ -1,5 +1,5 @@
 import type { Schemas, StorageUsage, Summary } from '@/api/types';
-import { baseApi } from '@/store/baseApi';
+import { baseApi } from '@/api/baseApi';
 
 export type SummaryRange = NonNullable<Schemas['SummaryQuery']['range']>;
 

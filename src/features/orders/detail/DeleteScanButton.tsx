@@ -9,10 +9,16 @@ import { useToast } from '@/ui/Toast';
 
 interface DeleteScanButtonProps {
   code: string;
+  /** Hides the button. A dialog that is already open stays, to show the server's refusal. */
+  canDelete: boolean;
   deleteScan: () => Promise<void>;
 }
 
-export function DeleteScanButton({ code, deleteScan }: DeleteScanButtonProps): ReactElement {
+export function DeleteScanButton({
+  code,
+  canDelete,
+  deleteScan,
+}: DeleteScanButtonProps): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const goBack = useGoBack();
   const showToast = useToast();
@@ -26,12 +32,14 @@ export function DeleteScanButton({ code, deleteScan }: DeleteScanButtonProps): R
 
   return (
     <>
-      <Button
-        label={t('delete.action')}
-        icon={Trash}
-        variant="destructive"
-        onPress={() => setIsConfirming(true)}
-      />
+      {canDelete && (
+        <Button
+          label={t('delete.action')}
+          icon={Trash}
+          variant="destructive"
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
       {isConfirming && (
         <ActionDialog
           title={t('delete.title')}

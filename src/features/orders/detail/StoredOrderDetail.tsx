@@ -90,9 +90,11 @@ function ScanSections({ scan }: { scan: ScanDetail }): ReactElement {
       <Occurrences scan={scan} />
       <Timeline scan={scan} />
       {isPlayable(scan) && <RetentionSection scan={scan} />}
-      {scan.status === 'pending' && scan.userId === userId && (
-        <DeleteScanButton code={scan.code} deleteScan={deleteScan} />
-      )}
+      <DeleteScanButton
+        code={scan.code}
+        canDelete={scan.status === 'pending' && scan.userId === userId}
+        deleteScan={deleteScan}
+      />
     </>
   );
 }

@@ -19,12 +19,11 @@ export function UnsentOrderDetail({ order }: { order: Order }): ReactElement {
     <Screen hasBack headerTrailing={<CopyCodeButton code={order.code} />}>
       <OrderHeading order={order} />
       <VideoPlaceholder order={order} />
-      {!isBeingSent && (
-        <DeleteScanButton
-          code={order.code}
-          deleteScan={async () => void dispatch(outboxScanDiscarded({ eventId: order.id }))}
-        />
-      )}
+      <DeleteScanButton
+        code={order.code}
+        canDelete={!isBeingSent}
+        deleteScan={async () => void dispatch(outboxScanDiscarded({ eventId: order.id }))}
+      />
     </Screen>
   );
 }

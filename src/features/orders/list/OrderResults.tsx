@@ -1,8 +1,13 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { selectConnectionStatus } from '@/features/connection/connectionSlice';
 import { QueryContent } from '@/features/shell/QueryContent';
 import { usePullToRefresh } from '@/features/shell/usePullToRefresh';
+import { useAppSelector } from '@/store/hooks';
+import { Banner } from '@/ui/Banner';
 import { spacing } from '@/ui/tokens';
 
 import type { OrderFilter } from '../orderFilter';
@@ -12,15 +17,28 @@ import { useOrderList } from './useOrderList';
 
 /** The scans that match one filter, in each state of their request. */
 export function OrderResults({ filter }: { filter: OrderFilter }): ReactElement {
+  const { t } = useTranslation('orders');
   const list = useOrderList(filter);
   const refreshControl = usePullToRefresh(list.refetch);
+  const isOffline = useAppSelector(selectConnectionStatus) === 'offline';
+  // One notice stands for both the lost connection and the failed refresh.
+  const hasOfflineNotice = isOffline && list.orders !== undefined;
 
   const content = (
-    <QueryContent query={{ ...list, data: list.orders }}>
-      {(orders) =>
-        orders.length > 0 ? <OrderList orders={orders} list={list} /> : <NoOrders filter={filter} />
-      }
-    </QueryContent>
+    <>
+      {hasOfflineNotice && <Banner icon={WifiOff} message={t('list.offline')} />}
+      <QueryContent
+        query={{ ...list, data: list.orders, error: hasOfflineNotice ? undefined : list.error }}
+      >
+        {(orders) =>
+          orders.length > 0 ? (
+            <OrderList orders={orders} list={list} />
+          ) : (
+            <NoOrders filter={filter} />
+          )
+        }
+      </QueryContent>
+    </>
   );
   if (list.orders?.length) return content;
   return (

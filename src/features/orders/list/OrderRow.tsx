@@ -2,11 +2,10 @@ import { router } from 'expo-router';
 import PackageX from 'lucide-react-native/icons/package-x';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getVideoAvailability } from '@/core/videoAvailability';
 import type { DateFormatter } from '@/i18n/dateFormatter';
-import { useIsLargeText } from '@/ui/accessibility';
 import { Badge } from '@/ui/Badge';
 import { CardSegment } from '@/ui/Card';
 import { Text } from '@/ui/Text';
@@ -17,6 +16,9 @@ import { getFailureMessage } from '../getFailureMessage';
 import type { Order } from '../order';
 import { OrderThumbnail } from '../OrderThumbnail';
 import { DuplicateBadge, StatusBadge } from '../StatusBadge';
+
+/** In less room, a typical code would wrap beside the time and a full-size thumbnail. */
+const MIN_REGULAR_WIDTH = 360;
 
 interface OrderRowProps {
   order: Order;
@@ -32,39 +34,48 @@ export const OrderRow = memo(function OrderRow({
   dateFormatter,
 }: OrderRowProps): ReactElement {
   const { t, i18n } = useTranslation(['orders', 'domain']);
-  const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
   const availability = getVideoAvailability(order);
+  // An upload is brief, so its remark appears only where it can't wrap and resize the row.
+  const hasOneBadge = !order.isDuplicate && !order.isPackingMissing;
   const remark =
     (availability === 'failed' && getFailureMessage(order, i18n)) ||
-    (availability === 'uploading' && t('video.uploading.title'));
+    (availability === 'uploading' && hasOneBadge && t('video.uploading.title'));
+  const time = (
+    <Text variant="secondary" color="textSecondary" isTabular>
+      {dateFormatter.formatTime(order.createdAt)}
+    </Text>
+  );
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <Touchable style={styles.row} onPress={() => router.navigate(`/order/${order.id}`)}>
-        <OrderThumbnail order={order} />
+        <OrderThumbnail order={order} isSmall={isNarrow} />
         <View style={styles.body}>
-          <View style={!isLargeText && styles.heading}>
-            <Text variant="code" style={!isLargeText && styles.code}>
+          <View style={styles.line}>
+            <Text variant="code" style={styles.code}>
               {order.code}
             </Text>
-            <Text variant="secondary" color="textSecondary" isTabular>
-              {dateFormatter.formatTime(order.createdAt)}
-            </Text>
+            {!isNarrow && time}
           </View>
           <Text variant="secondary" color="textSecondary" numberOfLines={2}>
             {`${t(`domain:commandTypes.${order.commandType}`)} · ${order.workstationName}`}
           </Text>
-          <View style={styles.badges}>
-            <StatusBadge order={order} />
-            {order.isDuplicate && <DuplicateBadge />}
-            {order.isPackingMissing && (
-              <Badge label={t('domain:packingMissing')} tone="warning" icon={PackageX} />
-            )}
-            {remark && (
-              <Text variant="caption" color="textSecondary" style={styles.remark}>
-                {remark}
-              </Text>
-            )}
+          <View style={styles.line}>
+            <View style={styles.badges}>
+              <StatusBadge order={order} />
+              {order.isDuplicate && <DuplicateBadge />}
+              {order.isPackingMissing && (
+                <Badge label={t('domain:packingMissing')} tone="warning" icon={PackageX} />
+              )}
+              {remark && (
+                <Text variant="caption" color="textSecondary" style={styles.remark}>
+                  {remark}
+                </Text>
+              )}
+            </View>
+            {isNarrow && time}
           </View>
         </View>
       </Touchable>
@@ -81,9 +92,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm + spacing.xxs,
   },
   body: { flex: 1 },
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  code: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  code: { flex: 1, minWidth: 0 },
   badges: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
