@@ -1,6 +1,7 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 import type { AxiosAdapter } from 'axios';
 
+import { baseApi } from '@/api/baseApi';
 import { createHttpClient } from '@/api/httpClient';
 import { createSocketClient } from '@/api/socketClient';
 import type { PhoneProtocol } from '@/api/socketProtocol';
@@ -10,7 +11,6 @@ import { socketConnected, socketDisconnected } from '@/features/connection/conne
 import { LabelReader } from '@/features/scan/LabelReader';
 import type { Services } from '@/services/types';
 
-import { baseApi } from './baseApi';
 import { createDocuments } from './documents';
 import { listenerSetups } from './listenerSetups';
 import { restoreState } from './persistence';

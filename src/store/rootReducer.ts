@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
+import { baseApi } from '@/api/baseApi';
 import { alertsSlice } from '@/features/alerts/alertsSlice';
 import { authSlice } from '@/features/auth/authSlice';
 import { activitySlice } from '@/features/commands/activitySlice';
@@ -11,8 +12,6 @@ import { ordersSlice } from '@/features/orders/ordersSlice';
 import { pairingSlice } from '@/features/pairing/pairingSlice';
 import { scanSlice } from '@/features/scan/scanSlice';
 import { settingsSlice } from '@/features/settings/settingsSlice';
-
-import { baseApi } from './baseApi';
 
 export const rootReducer = combineSlices(
   baseApi,

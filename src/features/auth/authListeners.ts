@@ -1,7 +1,7 @@
+import { baseApi } from '@/api/baseApi';
 import { isRetryableError } from '@/api/errors';
 import { formatBearerHeader } from '@/api/httpClient';
 import type { Schemas } from '@/api/types';
-import { baseApi } from '@/store/baseApi';
 import type { ListenerSetup } from '@/store/types';
 
 import { signedIn, signedOut } from './actions';

@@ -4,13 +4,21 @@ import { selectIsSocketConnected } from '@/features/connection/connectionSlice';
 import { selectWorkstationId } from '@/features/pairing/pairingSlice';
 import type { ListenerSetup, RootState } from '@/store/types';
 
-import { scansTracked, selectTrackedScans, selectUnresolvedScans } from './activitySlice';
-import { lookUpScans } from './activityThunks';
+import {
+  scansTracked,
+  selectServerTodayCounts,
+  selectTrackedScans,
+  selectUnresolvedScans,
+} from './activitySlice';
+import { fetchWorkstationActivity, lookUpScans } from './activityThunks';
 import { announceFailure, receiveScans } from './receiveScans';
+import { selectOpenScan } from './selectors';
 
 const ACK_TIMEOUT_MS = 10_000;
 const LOOKUP_TIMEOUT_MS = 1000;
 const POLL_INTERVAL_MS = 5000;
+/** Today's counts add the tracked scans to the server's, and only the latest 100 are tracked. */
+const MAX_UNCOUNTED_SCAN_COUNT = 50;
 
 function selectPendingScans(state: RootState, eventIds: string[]): ScanEvent[] {
   return selectTrackedScans(state).filter(
@@ -18,13 +26,26 @@ function selectPendingScans(state: RootState, eventIds: string[]): ScanEvent[] {
   );
 }
 
-/** The user's unresolved scans at a workstation whose events this phone no longer receives. */
-function selectUnsubscribedIds(state: RootState): string[] {
+/**
+ * The unresolved scans whose outcome the socket may never deliver: those that have ended, since a
+ * server crash can lose a message, and the user's own at a workstation that this phone has left.
+ */
+function selectOverdueIds(state: RootState): string[] {
   const userId = selectUserId(state);
   const workstationId = selectWorkstationId(state);
+  const openScanId = selectOpenScan(state)?.id;
   return selectUnresolvedScans(state)
-    .filter((scan) => scan.userId === userId && scan.workstationId !== workstationId)
+    .filter((scan) =>
+      scan.workstationId === workstationId ? scan.id !== openScanId : scan.userId === userId,
+    )
     .map(({ id }) => id);
+}
+
+function needsRecount(state: RootState): boolean {
+  const countedAt = selectServerTodayCounts(state)?.countedAt;
+  if (!countedAt) return false;
+  const uncountedScans = selectTrackedScans(state).filter((scan) => scan.receivedAt > countedAt);
+  return uncountedScans.length >= MAX_UNCOUNTED_SCAN_COUNT;
 }
 
 export const startActivityListeners: ListenerSetup = ({
@@ -64,19 +85,28 @@ export const startActivityListeners: ListenerSetup = ({
     },
   });
 
-  // After the phone leaves a workstation, only polling reveals how its last scans there ended.
   let isPolling = false;
   const shouldPoll = (state: RootState): boolean =>
-    selectIsSocketConnected(state) && selectUnsubscribedIds(state).length > 0;
+    selectIsSocketConnected(state) && selectOverdueIds(state).length > 0;
   startListening({
     predicate: (_action, state) => !isPolling && shouldPoll(state),
     effect: async (_action, listener) => {
       isPolling = true;
       while (shouldPoll(getState())) {
+        const earlierIds = selectOverdueIds(getState());
         await listener.delay(POLL_INTERVAL_MS);
-        await tryLookUpScans(selectUnsubscribedIds(getState()));
+        await tryLookUpScans(selectOverdueIds(getState()).filter((id) => earlierIds.includes(id)));
       }
       isPolling = false;
+    },
+  });
+
+  startListening({
+    predicate: (action, state) => scansTracked.match(action) && needsRecount(state),
+    effect: async (_action, listener) => {
+      listener.unsubscribe();
+      await listener.pause(dispatch(fetchWorkstationActivity()).catch(() => undefined));
+      listener.subscribe();
     },
   });
 

@@ -1,5 +1,5 @@
+import { baseApi } from '@/api/baseApi';
 import type { Pairing, Schemas } from '@/api/types';
-import { baseApi } from '@/store/baseApi';
 
 const pairingsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Pairings'] }).injectEndpoints({
   endpoints: (build) => ({

@@ -1,5 +1,5 @@
+import { baseApi } from '@/api/baseApi';
 import type { Schemas, Workstation } from '@/api/types';
-import { baseApi } from '@/store/baseApi';
 
 export const workstationsApi = baseApi
   .enhanceEndpoints({ addTagTypes: ['Workstations'] })

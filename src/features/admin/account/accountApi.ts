@@ -1,6 +1,6 @@
+import { baseApi } from '@/api/baseApi';
 import type { Account, Schemas } from '@/api/types';
 import { accountReceived } from '@/features/auth/authSlice';
-import { baseApi } from '@/store/baseApi';
 import type { AppThunk } from '@/store/types';
 
 export type TimeZoneOption = Schemas['TimeZoneOption'];

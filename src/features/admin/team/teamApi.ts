@@ -1,5 +1,5 @@
+import { baseApi } from '@/api/baseApi';
 import type { Schemas } from '@/api/types';
-import { baseApi } from '@/store/baseApi';
 
 export type Member = Schemas['Member'];
 export type MemberAccess = Schemas['MemberAccess'];

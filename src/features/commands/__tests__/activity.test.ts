@@ -129,6 +129,18 @@ describe('a failure is announced', () => {
     expect(getNotices(phone)).toEqual(notices);
   });
 
+  it('when the server never sends the status of a scan that has ended', async () => {
+    const phone = await startRecording();
+    await advanceTime(1000);
+    await scan(phone, 'B2');
+    jest.spyOn(phone.server.socket, 'emit').mockImplementation(() => {});
+
+    phone.server.updateScan('A1', failure);
+    await advanceTime(5000);
+
+    expect(getNotices(phone)).toEqual(notices);
+  });
+
   it('when a queued scan has expired', async () => {
     const phone = await startPhone();
     phone.server.setReachable(false);
@@ -278,4 +290,18 @@ it('keeps the latest copy of a scan in any order of arrival', async () => {
     }),
     { seed: 1, numRuns: 50 },
   );
+});
+
+it("keeps today's count right through more scans than the phone tracks", async () => {
+  const { store, server } = await startPhone();
+
+  for (let count = 1; count <= 120; count++) {
+    await advanceTime(1000);
+    server.todayCounts = [{ commandType: 'new_packing', count }];
+    const receivedAt = new Date().toISOString();
+    server.addScan({ ...DESKTOP_SCAN, id: `scan-${count}`, status: 'saved', receivedAt });
+  }
+  await advanceTime();
+
+  expect(selectTodayCounts(store.getState())).toEqual({ new_packing: 120 });
 });

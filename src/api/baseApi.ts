@@ -1,7 +1,7 @@
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 
-import { type ApiError, toApiError } from '@/api/errors';
+import { type ApiError, toApiError } from './errors';
 
 const axiosBaseQuery: BaseQueryFn<AxiosRequestConfig, unknown, ApiError> = async (
   request,
