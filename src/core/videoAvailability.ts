@@ -1,4 +1,4 @@
-import type { ScanEvent } from '../api/types';
+import type { Download, ScanDetail, ScanEvent, Video } from '../api/types';
 
 /** Whether a scan's video can be played now, and why not otherwise. */
 export type VideoAvailability =
@@ -30,4 +30,13 @@ export function getVideoAvailability({
 }): VideoAvailability {
   const isOnWorkstation = videoState === 'none' || videoState === 'awaiting_upload';
   return isOnWorkstation ? AVAILABILITY_BY_STATUS[status] : videoState;
+}
+
+/** A scan whose video is on the server. */
+export interface PlayableScan extends ScanDetail {
+  video: Video & { url: string; original: Download };
+}
+
+export function isPlayable(scan: ScanDetail): scan is PlayableScan {
+  return Boolean(scan.video?.url && scan.video.original);
 }

@@ -1,5 +1,5 @@
-import type { ScanEvent, Schemas, ShareLink } from '@/api/types';
-import { getCodeTag, ordersApi } from '@/features/orders/ordersApi';
+import type { ScanEvent, Schemas, ShareLink } from '../types';
+import { getCodeTag, ordersApi } from './ordersApi';
 
 type Scan = Pick<ScanEvent, 'id' | 'code'>;
 

@@ -1,6 +1,6 @@
-import type { Summary } from '@/api/types';
-import { getVideoPercentage } from '@/core/summary';
-import { formatDuration } from '@/i18n/formatDuration';
+import type { Summary } from '../api/types';
+import { getVideoPercentage } from '../core/summary';
+import { formatDuration } from './formatDuration';
 
 export interface Figure {
   name: 'parcels' | 'withVideo' | 'duplicates' | 'packingTime';
