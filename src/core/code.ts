@@ -1,4 +1,6 @@
 const MAX_CODE_LENGTH = 64;
+/** The server matches a shorter search at the start of a code only. */
+export const MIN_SUBSTRING_LENGTH = 3;
 
 export type CodeRejection = 'empty' | 'too_long';
 export type ParsedCode =

@@ -5,6 +5,17 @@ type Bucket = Summary['buckets'][number];
 /** A shift's length in hours, so that a quiet morning isn't drawn as a few very wide bars. */
 const MIN_BUCKET_COUNT = 8;
 
+/** The parts of a bar from bottom to top. `color` names a design token. */
+export const CHART_SERIES = [
+  { name: 'withVideo', color: 'textPrimary', getCount: (bucket) => bucket.videoCount },
+  { name: 'noVideo', color: 'errorIndicator', getCount: (bucket) => bucket.missingVideoCount },
+  {
+    name: 'inProgress',
+    color: 'controlBorder',
+    getCount: (bucket) => bucket.scanCount - bucket.videoCount - bucket.missingVideoCount,
+  },
+] as const satisfies { name: string; color: string; getCount: (bucket: Bucket) => number }[];
+
 /**
  * Returns the percentage of finished scans that have a complete video, or null if none has
  * finished. It is rounded down to one decimal, so that 100 means that no video is missing.

@@ -1,6 +1,6 @@
+import { getCodeKey } from '../../core/code';
 import { baseApi } from '../baseApi';
 import type { ScanDetail, ScanEvent, ScanFilter, ScanPage } from '../types';
-import { getCodeKey } from '../../core/code';
 
 /** A signed URL is valid for at least 30 minutes, so a response that holds one is refetched. */
 export const SIGNED_URL_REFRESH_INTERVAL_MS = 20 * 60_000;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FileShareButton } from './FileShareButton';
 import { FramePreview } from './FramePreview';
-import type { VideoSheetProps } from './playableScan';
 import { TimeSlider } from './TimeSlider';
+import type { VideoFormProps } from './types';
 import { useFileShare } from './useFileShare';
 
 const FRAME_STEP_SEC = 0.1;
@@ -14,7 +14,7 @@ export function FrameForm({
   scan,
   initialPositionSec,
   onClose,
-}: VideoSheetProps & { initialPositionSec: number }): ReactElement {
+}: VideoFormProps & { initialPositionSec: number }): ReactElement {
   const { t } = useTranslation('claims');
   const { state, isRunning, start } = useFileShare(onClose);
   const [positionSec, setPositionSec] = useState(initialPositionSec);

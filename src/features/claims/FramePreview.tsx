@@ -3,11 +3,10 @@ import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { PlayableScan } from '@/core/videoAvailability';
 import { configureSilentPlayer } from '@/features/orders/detail/usePlayback';
 import { useServices } from '@/services';
 import { cameraColors, radius } from '@/ui/tokens';
-
-import type { PlayableScan } from './playableScan';
 
 /** Leaves room on a short screen for the sliders that drive the preview. */
 const WINDOW_HEIGHT_FRACTION = 0.24;

@@ -1,18 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHoldVideoMutation, useReleaseHoldMutation } from '@/api/endpoints/claimsApi';
 import { getErrorMessage } from '@/api/getErrorMessage';
+import { MAX_HOLD_NOTE_LENGTH } from '@/core/claimLimits';
+import type { PlayableScan } from '@/core/videoAvailability';
 import { ActionDialog } from '@/features/shell/ActionDialog';
 import { Button } from '@/ui/Button';
 import { ErrorText } from '@/ui/ErrorText';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
-
-import { useHoldVideoMutation, useReleaseHoldMutation } from './claimsApi';
-import type { PlayableScan } from './playableScan';
-
-const MAX_NOTE_LENGTH = 500;
 
 interface HoldSheetProps {
   scan: PlayableScan;
@@ -55,7 +53,7 @@ export function HoldSheet({ scan, isVisible, onClose }: HoldSheetProps): ReactEl
         placeholder={t('hold.notePlaceholder')}
         value={note}
         onChangeText={setDraftNote}
-        maxLength={MAX_NOTE_LENGTH}
+        maxLength={MAX_HOLD_NOTE_LENGTH}
         multiline
       />
       {error ? <ErrorText message={getErrorMessage(error, i18n)} /> : null}

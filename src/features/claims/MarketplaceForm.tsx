@@ -8,12 +8,12 @@ import { Text } from '@/ui/Text';
 
 import { FileShareButton } from './FileShareButton';
 import { FramePreview } from './FramePreview';
-import type { VideoSheetProps } from './playableScan';
 import { TimeSlider } from './TimeSlider';
+import type { VideoFormProps } from './types';
 import { useFileShare } from './useFileShare';
 
 /** Chooses the part of a video that goes to a marketplace, and exports it. */
-export function MarketplaceForm({ scan, onClose }: VideoSheetProps): ReactElement {
+export function MarketplaceForm({ scan, onClose }: VideoFormProps): ReactElement {
   const { t } = useTranslation('claims');
   const { state, isRunning, start } = useFileShare(onClose);
   const { durationSec } = scan.video;

@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { PlayableScan } from '@/core/videoAvailability';
 import { selectIsSupervisor } from '@/features/auth/authSlice';
 import { useDateFormatter } from '@/features/shell/useDateFormatter';
 import { useAppSelector } from '@/store/hooks';
@@ -12,7 +13,6 @@ import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
 import { HoldSheet } from './HoldSheet';
-import type { PlayableScan } from './playableScan';
 
 /** How long a video is kept, and its hold, which only a supervisor can change. */
 export function RetentionSection({ scan }: { scan: PlayableScan }): ReactElement {

@@ -6,11 +6,11 @@ import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 
 import { FileShareButton } from './FileShareButton';
-import type { VideoSheetProps } from './playableScan';
+import type { VideoFormProps } from './types';
 import { useFileShare } from './useFileShare';
 
 /** Starts on the labeled copy at once, and offers the original meanwhile. */
-export function SaveVideoForm({ scan, onClose }: VideoSheetProps): ReactElement {
+export function SaveVideoForm({ scan, onClose }: VideoFormProps): ReactElement {
   const { t } = useTranslation('claims');
   const { state, start } = useFileShare(onClose);
   const [isOriginal, setIsOriginal] = useState(false);

@@ -5,7 +5,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useRevokeShareLinkMutation } from '@/api/endpoints/claimsApi';
 import type { ShareLink } from '@/api/types';
+import type { PlayableScan } from '@/core/videoAvailability';
 import { ActionDialog } from '@/features/shell/ActionDialog';
 import { useDateFormatter } from '@/features/shell/useDateFormatter';
 import { useServices } from '@/services';
@@ -15,9 +17,6 @@ import { ButtonRow } from '@/ui/ButtonRow';
 import { CardSegment } from '@/ui/Card';
 import { Row } from '@/ui/Row';
 import { spacing } from '@/ui/tokens';
-
-import { useRevokeShareLinkMutation } from './claimsApi';
-import type { PlayableScan } from './playableScan';
 
 export function ShareLinkCard({
   scan,

@@ -3,7 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useCreateShareLinkMutation, useGetShareLinksQuery } from '@/api/endpoints/claimsApi';
 import { getErrorMessage } from '@/api/getErrorMessage';
+import { DEFAULT_SHARE_LIFETIME_DAYS, SHARE_LIFETIMES_DAYS } from '@/core/claimLimits';
+import type { PlayableScan } from '@/core/videoAvailability';
 import { useServices } from '@/services';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
@@ -12,18 +15,13 @@ import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
-import { useCreateShareLinkMutation, useGetShareLinksQuery } from './claimsApi';
-import type { PlayableScan } from './playableScan';
 import { ShareLinkCard } from './ShareLinkCard';
-
-const LIFETIMES_DAYS = [7, 30, 90];
-const DEFAULT_LIFETIME_DAYS = 30;
 
 /** Creates a video's links, and lists those that still work. */
 export function ShareLinkForm({ scan }: { scan: PlayableScan }): ReactElement {
   const { t, i18n } = useTranslation(['claims', 'common']);
   const { sharing } = useServices();
-  const [lifetimeDays, setLifetimeDays] = useState(DEFAULT_LIFETIME_DAYS);
+  const [lifetimeDays, setLifetimeDays] = useState(DEFAULT_SHARE_LIFETIME_DAYS);
   const [createLink, creation] = useCreateShareLinkMutation();
   const query = useGetShareLinksQuery({ scan }, { refetchOnMountOrArgChange: true });
   const links = query.data ?? [];
@@ -40,7 +38,7 @@ export function ShareLinkForm({ scan }: { scan: PlayableScan }): ReactElement {
       </Text>
       <Text variant="label">{t('links.lifetime')}</Text>
       <View style={styles.lifetimes}>
-        {LIFETIMES_DAYS.map((dayCount) => (
+        {SHARE_LIFETIMES_DAYS.map((dayCount) => (
           <Chip
             key={dayCount}
             label={t('links.days', { count: dayCount })}

@@ -6,6 +6,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { PlayableScan } from '@/core/videoAvailability';
 import { selectIsSupervisor } from '@/features/auth/authSlice';
 import { useAppSelector } from '@/store/hooks';
 import { Button } from '@/ui/Button';
@@ -16,7 +17,6 @@ import { Sheet } from '@/ui/Sheet';
 
 import { FrameForm } from './FrameForm';
 import { MarketplaceForm } from './MarketplaceForm';
-import type { PlayableScan } from './playableScan';
 import { SaveVideoForm } from './SaveVideoForm';
 import { ShareLinkForm } from './ShareLinkForm';
 

@@ -1,5 +1,5 @@
 import type { CommandType } from '@/api/types';
-import { getCodeKey } from '@/core/code';
+import { getCodeKey, MIN_SUBSTRING_LENGTH } from '@/core/code';
 
 import type { Order } from './order';
 
@@ -15,9 +15,6 @@ export interface OrderFilter {
 }
 
 export const DEFAULT_FILTER: OrderFilter = { range: 'today' };
-
-/** The server matches a shorter search at the start of a code only. */
-export const MIN_SUBSTRING_LENGTH = 3;
 
 const DAY_MS = 86_400_000;
 const PAST_DAY_COUNTS = { today: 0, '7d': 6 };

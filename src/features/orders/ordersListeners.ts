@@ -1,5 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
+import { getCodeTag, ordersApi } from '@/api/endpoints/ordersApi';
 import { scansReceived } from '@/features/commands/actions';
 import {
   appStateChanged,
@@ -9,7 +10,6 @@ import {
 } from '@/features/connection/connectionSlice';
 import type { ListenerSetup } from '@/store/types';
 
-import { getCodeTag, ordersApi } from './ordersApi';
 import { selectIsWatching, watcherAdded, watcherRemoved } from './ordersSlice';
 
 /** Bridges the moment between one screen's blur and the next one's focus. */

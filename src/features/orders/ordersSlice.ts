@@ -1,12 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { ordersApi } from '@/api/endpoints/ordersApi';
 import type { ScanEvent } from '@/api/types';
 import { pickLatest } from '@/core/merge';
 import { signedOut } from '@/features/auth/actions';
 import { scansReceived } from '@/features/commands/actions';
 
 import { DEFAULT_FILTER, type OrderFilter } from './orderFilter';
-import { ordersApi } from './ordersApi';
 
 interface OrdersState {
   /** Every filter but the search. */

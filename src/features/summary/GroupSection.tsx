@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Summary } from '@/api/types';
+import { listFigures } from '@/i18n/listFigures';
 import { useIsLargeText } from '@/ui/accessibility';
 import { RowGroup } from '@/ui/Card';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
-
-import { listFigures } from './listFigures';
 
 interface GroupSectionProps {
   title: string;

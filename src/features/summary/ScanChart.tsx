@@ -2,17 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { SummaryRange } from '@/api/endpoints/summaryApi';
 import type { Summary } from '@/api/types';
-import { getVisibleBuckets } from '@/core/summary';
+import { CHART_SERIES, getVisibleBuckets } from '@/core/summary';
 import { useDateFormatter } from '@/features/shell/useDateFormatter';
 import { Card } from '@/ui/Card';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { createThemedStyles, useColors } from '@/ui/theme';
-import { radius, sizes, spacing, type ColorName } from '@/ui/tokens';
+import { radius, sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
-
-import type { SummaryRange } from './summaryApi';
 
 type Bucket = Summary['buckets'][number];
 
@@ -20,17 +19,6 @@ const PLOT_HEIGHT = 128;
 /** Keeps a single missing video visible beside hundreds of scans. */
 const MIN_SEGMENT_HEIGHT = 3;
 const MAX_AXIS_LABEL_COUNT = 8;
-
-/** From the bottom of a bar to its top. */
-const SERIES = [
-  { name: 'withVideo', color: 'textPrimary', getCount: (bucket) => bucket.videoCount },
-  { name: 'noVideo', color: 'errorIndicator', getCount: (bucket) => bucket.missingVideoCount },
-  {
-    name: 'inProgress',
-    color: 'controlBorder',
-    getCount: (bucket) => bucket.scanCount - bucket.videoCount - bucket.missingVideoCount,
-  },
-] as const satisfies { name: string; color: ColorName; getCount: (bucket: Bucket) => number }[];
 
 interface ScanChartProps {
   buckets: Bucket[];
@@ -68,7 +56,7 @@ export function ScanChart({ buckets, range }: ScanChartProps): ReactElement | nu
       <Card>
         <Text variant="rowTitle">{describeBar(selectedBar)}</Text>
         <View style={styles.legend}>
-          {SERIES.filter(({ getCount }) => bars.some((bar) => getCount(bar) > 0)).map(
+          {CHART_SERIES.filter(({ getCount }) => bars.some((bar) => getCount(bar) > 0)).map(
             ({ name, color, getCount }) => (
               <View key={name} style={styles.legendItem}>
                 <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
@@ -90,7 +78,7 @@ export function ScanChart({ buckets, range }: ScanChartProps): ReactElement | nu
                 style={[styles.column, bar === selectedBar && styles.selectedColumn]}
               >
                 <View style={styles.bar}>
-                  {SERIES.filter(({ getCount }) => getCount(bar) > 0).map(
+                  {CHART_SERIES.filter(({ getCount }) => getCount(bar) > 0).map(
                     ({ name, color, getCount }) => (
                       <View
                         key={name}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { StorageUsage } from '@/api/types';
 import { selectAccount } from '@/features/auth/authSlice';
+import { describeStorageOutlook } from '@/i18n/describeStorageOutlook';
 import { formatBytes } from '@/i18n/formatBytes';
 import { useAppSelector } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';
@@ -12,9 +13,6 @@ import { ErrorText } from '@/ui/ErrorText';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
-
-/** Further ahead, an estimate from one week's uploads says nothing. */
-const MAX_ESTIMATE_DAYS = 365;
 
 interface StorageSectionProps {
   query: { data?: StorageUsage; isError: boolean };
@@ -37,18 +35,11 @@ export function StorageSection({ query }: StorageSectionProps): ReactElement | n
 function StorageCard({ usage }: { usage: StorageUsage }): ReactElement {
   const { t } = useTranslation('summary');
   const retentionDays = useAppSelector(selectAccount)?.retentionDays;
-  const { usedBytes, freeBytes, videoCount, daysRemaining, isLow } = usage;
+  const { usedBytes, freeBytes, videoCount, isLow } = usage;
   const usedText =
     videoCount === 0
       ? t('storage.unused')
       : t('storage.used', { size: formatBytes(usedBytes), count: videoCount });
-  const free = formatBytes(freeBytes);
-
-  function describeOutlook(): string {
-    if (daysRemaining === null) return t('storage.free', { free });
-    if (daysRemaining > MAX_ESTIMATE_DAYS) return t('storage.overOneYear', { free });
-    return t('storage.daysRemaining', { free, count: daysRemaining });
-  }
 
   return (
     <>
@@ -66,7 +57,7 @@ function StorageCard({ usage }: { usage: StorageUsage }): ReactElement {
           label={usedText}
           isWarning={isLow}
         />
-        <Text variant="secondary">{describeOutlook()}</Text>
+        <Text variant="secondary">{describeStorageOutlook(usage, t)}</Text>
         <Text variant="secondary" color="textSecondary">
           {retentionDays
             ? t('storage.retention', { count: retentionDays })

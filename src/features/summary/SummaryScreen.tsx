@@ -5,6 +5,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import {
+  useGetStorageUsageQuery,
+  useGetSummaryQuery,
+  type SummaryRange,
+} from '@/api/endpoints/summaryApi';
 import type { Summary } from '@/api/types';
 import type { OrderFilter } from '@/features/orders/orderFilter';
 import { filterReplaced } from '@/features/orders/ordersSlice';
@@ -20,7 +25,6 @@ import { spacing } from '@/ui/tokens';
 import { GroupSection } from './GroupSection';
 import { ScanChart } from './ScanChart';
 import { StorageSection } from './StorageSection';
-import { useGetStorageUsageQuery, useGetSummaryQuery, type SummaryRange } from './summaryApi';
 import { Totals } from './Totals';
 
 const RANGES: SummaryRange[] = ['today', '7d'];

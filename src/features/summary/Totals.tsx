@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Summary } from '@/api/types';
+import { listFigures } from '@/i18n/listFigures';
 import { useIsLargeText } from '@/ui/accessibility';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
-
-import { listFigures } from './listFigures';
 
 export function Totals({ totals }: { totals: Summary['totals'] }): ReactElement {
   const { t } = useTranslation('summary');

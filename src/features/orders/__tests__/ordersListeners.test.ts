@@ -1,6 +1,6 @@
+import { ordersApi } from '@/api/endpoints/ordersApi';
 import { advanceTime, startPhone } from '@/testing/startPhone';
 
-import { ordersApi } from '../ordersApi';
 import { watcherAdded, watcherRemoved } from '../ordersSlice';
 import { selectReceivedScans } from '../selectors';
 import { createOrdersServer, getListRequests, OTHER_DESK } from './ordersServer';

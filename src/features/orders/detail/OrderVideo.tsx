@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { PlayableScan } from '@/features/claims/playableScan';
+import type { PlayableScan } from '@/core/videoAvailability';
 import { VideoActions } from '@/features/claims/VideoActions';
 
 import { usePlayback } from './usePlayback';

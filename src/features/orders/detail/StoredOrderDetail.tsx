@@ -4,10 +4,15 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import {
+  SIGNED_URL_REFRESH_INTERVAL_MS,
+  useDeleteScanMutation,
+  useGetScanDetailQuery,
+} from '@/api/endpoints/ordersApi';
 import { toApiError } from '@/api/errors';
 import type { ScanDetail } from '@/api/types';
+import { isPlayable } from '@/core/videoAvailability';
 import { selectUserId } from '@/features/auth/authSlice';
-import { isPlayable } from '@/features/claims/playableScan';
 import { RetentionSection } from '@/features/claims/RetentionSection';
 import { receiveScans } from '@/features/commands/receiveScans';
 import { QueryContent } from '@/features/shell/QueryContent';
@@ -18,11 +23,6 @@ import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 
-import {
-  SIGNED_URL_REFRESH_INTERVAL_MS,
-  useDeleteScanMutation,
-  useGetScanDetailQuery,
-} from '../ordersApi';
 import { CopyCodeButton } from './CopyCodeButton';
 import { DeleteScanButton } from './DeleteScanButton';
 import { Occurrences } from './Occurrences';

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { PlayableScan } from '@/features/claims/playableScan';
+import type { PlayableScan } from '@/core/videoAvailability';
 import { formatDuration } from '@/i18n/formatDuration';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';

@@ -3,10 +3,9 @@ import { useIsFocused } from 'expo-router';
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { useEffect, useRef, useState } from 'react';
 
+import { ordersApi } from '@/api/endpoints/ordersApi';
 import { useServices } from '@/services';
 import { useAppDispatch } from '@/store/hooks';
-
-import { ordersApi } from '../ordersApi';
 
 export interface Playback {
   player: VideoPlayer;

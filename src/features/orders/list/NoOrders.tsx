@@ -5,11 +5,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MIN_SUBSTRING_LENGTH } from '@/core/code';
 import { useAppDispatch } from '@/store/hooks';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 
-import { hasCriteria, MIN_SUBSTRING_LENGTH, type OrderFilter } from '../orderFilter';
+import { hasCriteria, type OrderFilter } from '../orderFilter';
 import { filterChanged } from '../ordersSlice';
 
 const NO_CRITERIA = {

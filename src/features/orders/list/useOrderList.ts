@@ -1,12 +1,15 @@
 import { useMemo, useState } from 'react';
 
+import {
+  SIGNED_URL_REFRESH_INTERVAL_MS,
+  useGetScanPagesInfiniteQuery,
+} from '@/api/endpoints/ordersApi';
 import { selectClockOffsetMs } from '@/features/connection/connectionSlice';
 import { useDateFormatter } from '@/features/shell/useDateFormatter';
 import { useAppSelector } from '@/store/hooks';
 
 import type { Order } from '../order';
 import { createFilterPredicate, type GetDayKey, type OrderFilter } from '../orderFilter';
-import { SIGNED_URL_REFRESH_INTERVAL_MS, useGetScanPagesInfiniteQuery } from '../ordersApi';
 import { selectOutboxOrders, selectReceivedScans } from '../selectors';
 import { memoizeDayKey } from './groupByDay';
 import { mergeOrders } from './mergeOrders';
