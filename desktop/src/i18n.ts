@@ -7,7 +7,7 @@ import { sharedResources } from '@/i18n/sharedResources';
 const LANGUAGE_STORAGE_KEY = 'packreel.language';
 
 const localeFiles = import.meta.glob<ResourceKey>(
-  ['./locales/*/*.json', '../../src/i18n/locales/*/live.json'],
+  ['./locales/*/*.json', '../../src/i18n/locales/*/{claims,live,orders,summary}.json'],
   { eager: true, import: 'default' },
 );
 

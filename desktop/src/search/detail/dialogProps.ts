@@ -1,0 +1,6 @@
+import type { PlayableScan } from '@/core/videoAvailability';
+
+export interface VideoDialogProps {
+  scan: PlayableScan;
+  onClose: () => void;
+}

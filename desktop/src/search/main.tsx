@@ -1,0 +1,4 @@
+import { renderPage } from '../renderPage';
+import { App } from './App';
+
+renderPage(<App />);
