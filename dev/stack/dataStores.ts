@@ -1,6 +1,6 @@
 /** A PostgreSQL and a Redis server of a run's own, which end with the process that started them. */
 import getPort from 'get-port';
-import { execFile, execFileSync, type ExecFileOptions, spawnSync } from 'node:child_process';
+import { type CommonOptions, execFile, execFileSync, spawnSync } from 'node:child_process';
 import { chmod, chown, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -23,7 +23,7 @@ function readOutput(executable: string, ...commandArguments: string[]): string {
 }
 
 /** PostgreSQL refuses to run as root. */
-async function createPostgresDirectory(directory: string): Promise<ExecFileOptions> {
+async function createPostgresDirectory(directory: string): Promise<CommonOptions> {
   await mkdir(directory);
   if (process.getuid?.() !== 0) return { cwd: directory };
   const uid = Number(readOutput('id', '-u', 'postgres'));

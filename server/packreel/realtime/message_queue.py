@@ -28,7 +28,7 @@ class MessageQueueManager(RedisManager):  # type: ignore[misc]
             try:
                 with Redis.from_url(self.redis_url).pubsub() as subscription:
                     subscription.subscribe(self.channel)
-                    for message in subscription.listen():
+                    for message in subscription.listen():  # type: ignore[no-untyped-call]
                         if message["type"] == "message":
                             yield message["data"]
                         elif has_gap:

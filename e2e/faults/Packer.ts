@@ -1,0 +1,77 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
+import type { CommandType } from '@/api/types';
+import { COMMAND_TYPES } from '@/core/commandTypes';
+
+import type { Phone } from './Phone';
+import type { Random } from './Random';
+
+const REPEATED_LABEL_PERCENT = 10;
+const SHARED_LABEL_PERCENT = 10;
+const STOP_PERCENT = 20;
+
+interface Label {
+  code: string;
+  commandType: CommandType;
+}
+
+/** What the packer did, recorded independently of the app and the server. */
+export interface ExpectedScan extends Label {
+  eventId: string;
+  scannedAt: number;
+  /** When the packer pressed Stop or scanned the next label. */
+  endedAt: number;
+}
+
+/** Scans labels on one phone at an irregular pace. */
+export class Packer {
+  readonly scans: ExpectedScan[] = [];
+
+  constructor(
+    private readonly phone: Phone,
+    private readonly random: Random,
+    private readonly options: { codePrefix: string; meanIntervalMs: number },
+  ) {}
+
+  async scanUntilAborted(signal: AbortSignal): Promise<void> {
+    const { meanIntervalMs } = this.options;
+    while (!signal.aborted) {
+      await this.phone.waitUntilReady();
+      this.scanLabel(this.drawLabel());
+      await delay(this.random.drawInteger(meanIntervalMs / 2, (meanIntervalMs * 3) / 2));
+      if (this.random.drawBoolean(STOP_PERCENT)) await this.stopRecording();
+    }
+    await this.stopRecording();
+  }
+
+  private scanLabel(label: Label): void {
+    this.endLastScan();
+    const scannedAt = Date.now();
+    const eventId = this.phone.submitScan(label.code, label.commandType);
+    this.scans.push({ ...label, eventId, scannedAt, endedAt: Infinity });
+  }
+
+  private async stopRecording(): Promise<void> {
+    await this.phone.waitUntilReady();
+    this.endLastScan();
+    this.phone.stopRecording();
+  }
+
+  private endLastScan(): void {
+    const lastScan = this.scans.at(-1);
+    if (lastScan) lastScan.endedAt = Math.min(lastScan.endedAt, Date.now());
+  }
+
+  private drawLabel(): Label {
+    const scanIndex = this.scans.length;
+    if (scanIndex > 0 && this.random.drawBoolean(REPEATED_LABEL_PERCENT)) {
+      const { code, commandType } = this.random.drawItem(this.scans.slice(-3));
+      return { code: code.toLowerCase(), commandType };
+    }
+    // Packers reach the same index at about the same time, so these scans race for the verdict.
+    if (this.random.drawBoolean(SHARED_LABEL_PERCENT)) {
+      return { code: `SHARED-${scanIndex}`, commandType: this.random.drawItem(COMMAND_TYPES) };
+    }
+    return { code: `${this.options.codePrefix}-${scanIndex}`, commandType: 'new_packing' };
+  }
+}
