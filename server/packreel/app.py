@@ -6,19 +6,20 @@ from pathlib import Path
 from flask import Flask
 from flask_cors import CORS
 from flask_migrate import Migrate
-from socketio import Manager, RedisManager
+from socketio import Manager
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from packreel.accounts.commands import create_account
 from packreel.api.error_handling import create_error_response
 from packreel.api.request_log import finish_request_log, start_request_log
 from packreel.api.security_headers import add_security_headers
-from packreel.api.validation import reject_form_body
+from packreel.api.validation import reject_form_body, reject_malformed_json
 from packreel.auth.commands import reset_password
 from packreel.auth.throttling import init_throttling
 from packreel.database import db
 from packreel.jobs import init_celery
 from packreel.mail.delivery import init_mail
+from packreel.realtime.message_queue import MessageQueueManager
 from packreel.realtime.server import socketio
 from packreel.settings import Settings, load_settings
 
@@ -92,6 +93,7 @@ def init_request_handling(app: Flask, settings: Settings) -> None:
     trust_proxies(app, settings.trusted_proxy_count)
     app.before_request(start_request_log)
     app.before_request(reject_form_body)
+    app.before_request(reject_malformed_json)
     app.after_request(finish_request_log)
     app.after_request(add_security_headers)
     app.register_error_handler(Exception, create_error_response)
@@ -108,7 +110,7 @@ def init_socketio(app: Flask, settings: Settings, socket_manager: Manager | None
     channel = f"{settings.redis_key_prefix}:socketio"
     socketio.init_app(  # type: ignore[call-arg]
         app,
-        client_manager=socket_manager or RedisManager(settings.redis_url, channel=channel),
+        client_manager=socket_manager or MessageQueueManager(settings.redis_url, channel=channel),
         async_mode="gevent",
         # Handles each socket's events in order.
         async_handlers=False,

@@ -23,6 +23,9 @@ from tests.support.videos import encode_video
 from tests.support.warehouse import Warehouse
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.register_profile(
+    "thorough", hypothesis_settings.get_profile("seeded"), max_examples=1000
+)
 hypothesis_settings.load_profile("seeded")
 
 

@@ -7,7 +7,7 @@ import flask
 from flask import request
 from pydantic import BaseModel, ValidationError
 from spectree import Response, SpecTree
-from werkzeug.exceptions import UnsupportedMediaType
+from werkzeug.exceptions import BadRequest, UnsupportedMediaType
 
 from packreel.api.errors import ErrorResponse
 
@@ -63,3 +63,12 @@ def reject_form_body() -> None:
     expects_json = "json" in getattr(route, "__annotations__", {})
     if expects_json and request.mimetype in FORM_MIMETYPES:
         raise UnsupportedMediaType(f"Content-Type {request.mimetype} is not supported")
+
+
+def reject_malformed_json() -> None:
+    """SpecTree reads malformed JSON as `{}`, which is a valid body for a PATCH."""
+    if request.is_json and request.content_length:
+        try:
+            request.get_json()
+        except RecursionError:
+            raise BadRequest("JSON body is nested too deeply") from None

@@ -1,6 +1,5 @@
 import logging
 from smtplib import SMTPRecipientsRefused
-from typing import Any
 from uuid import UUID
 
 from celery import shared_task
@@ -15,15 +14,16 @@ from packreel.mail.password_email import render_password_email
 
 logger = logging.getLogger(__name__)
 
-RETRY_OPTIONS: dict[str, Any] = {
-    "autoretry_for": (OSError,),
-    "dont_autoretry_for": (SMTPRecipientsRefused,),
-    "retry_backoff": 30,
-    "max_retries": 5,
-}
+# Retries a failed delivery for up to 15 minutes.
+mail_task = shared_task(
+    autoretry_for=(OSError,),
+    dont_autoretry_for=(SMTPRecipientsRefused,),
+    retry_backoff=30,
+    max_retries=5,
+)
 
 
-@shared_task(**RETRY_OPTIONS)
+@mail_task
 def send_password_email(email: str) -> None:
     """The token is created here, so that it never passes through Redis."""
     user = find_active_user(email)
@@ -48,7 +48,7 @@ def schedule_daily_notices() -> None:
             send_daily_notice.delay(str(user_id))
 
 
-@shared_task(**RETRY_OPTIONS)
+@mail_task
 def send_daily_notice(user_id: str) -> None:
     message = render_daily_notice(db.session.get_one(UserRow, UUID(user_id)))
     if message is not None:
