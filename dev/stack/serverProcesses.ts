@@ -44,3 +44,20 @@ export async function runPythonModule(
   });
   return stdout;
 }
+
+/** An SMTP server that prints each email and saves it as `<outputDirectory>/<address>/<n>.html`. */
+export function getInboxCommand(port: number, outputDirectory: string): string[] {
+  // `env` lets the handler be imported from any working directory.
+  const python = ['env', `PYTHONPATH=${ROOT_DIRECTORY}`, getPythonExecutable('python')];
+  const handler = ['--class', 'dev.server.inbox.Inbox', outputDirectory];
+  return [...python, '-m', 'aiosmtpd', '--nosetuid', '--listen', `127.0.0.1:${port}`, ...handler];
+}
+
+export function getMailEnvironment(port: number): Environment {
+  return {
+    MAIL_SERVER: '127.0.0.1',
+    MAIL_PORT: String(port),
+    MAIL_SECURITY: 'none',
+    MAIL_SENDER: 'Packreel <packreel@example.com>',
+  };
+}

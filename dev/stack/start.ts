@@ -10,7 +10,14 @@ import which from 'which';
 import logins from '../logins.json';
 import { EXPO_ENVIRONMENT } from './builds';
 import { getPythonExecutable, ROOT_DIRECTORY, SERVER_DIRECTORY } from './paths';
-import { DATABASE_URL, getServerCommands, REDIS_URL, runPythonModule } from './serverProcesses';
+import {
+  DATABASE_URL,
+  getInboxCommand,
+  getMailEnvironment,
+  getServerCommands,
+  REDIS_URL,
+  runPythonModule,
+} from './serverProcesses';
 import { isResponding, waitUntil } from './waitUntil';
 
 const API_PORT = 8000;
@@ -28,6 +35,8 @@ const environment = {
   REDIS_KEY_PREFIX: 'packreel-dev',
   VIDEO_DIRECTORY: path.join(DATA_DIRECTORY, 'videos'),
   CORS_ORIGINS: JSON.stringify([PREVIEW_URL]),
+  ...getMailEnvironment(MAIL_PORT),
+  LOG_LEVEL: 'WARNING',
 };
 
 async function checkPrerequisites(): Promise<void> {
@@ -62,7 +71,7 @@ async function startDevelopment(): Promise<void> {
   const pythonCommands = {
     api: [...api, '--reload'],
     ...workers,
-    mail: [getPythonExecutable('aiosmtpd'), '--nosetuid', '--listen', `127.0.0.1:${MAIL_PORT}`],
+    mail: getInboxCommand(MAIL_PORT, path.join(DATA_DIRECTORY, 'mail')),
   };
   const { result } = concurrently(
     [

@@ -10,7 +10,7 @@ import { type Desktop, type DesktopOptions, launchDesktop } from './desktop';
 import { launchPhone, type Phone, type PhoneOptions } from './phone';
 import { startPreviewServer } from './previewServer';
 
-const SERVER_START_TIMEOUT_MS = 180_000;
+export const SERVER_START_TIMEOUT_MS = 180_000;
 
 interface WorkerFixtures {
   server: TestServer;
