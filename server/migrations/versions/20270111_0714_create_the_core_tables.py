@@ -146,6 +146,8 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_scans")),
     )
+    # A finer histogram lets the planner tell a rare search term from a common one.
+    op.execute("ALTER TABLE scans ALTER COLUMN code_key SET STATISTICS 4000")
     op.create_index("ix_scans_account", "scans", ["account_id", "created_at", "id"])
     op.create_index("ix_scans_code", "scans", ["account_id", "code_key"])
     op.create_index(

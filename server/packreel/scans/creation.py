@@ -17,7 +17,7 @@ from packreel.pairings.models import PairingRow
 from packreel.scans.changes import NOW, OCCURRED_AT, select_with_timeline_entry
 from packreel.scans.codes import get_code_key, parse_code
 from packreel.scans.enums import CommandType, FailureReason, ScanSource, ScanStatus
-from packreel.scans.messages import LabelScan
+from packreel.scans.messages import LabelScan, ScanCommand, ScanRequest
 from packreel.scans.models import ScanRow
 from packreel.scans.notifications import dispatch_command, notify_scan_created
 from packreel.scans.schemas import ScanEvent
@@ -25,7 +25,9 @@ from packreel.scans.views import SELECT_SCANS, fetch_scan_events
 from packreel.workstations.models import WorkstationRow
 
 MAX_RECORDABLE_AGE_MS = 2 * 60 * 1000
-MAX_TRANSIT_DELAY = timedelta(seconds=15)
+# A phone's estimate of the server's time can be off by almost this much.
+MIN_TRANSIT_DELAY = timedelta(seconds=2)
+MAX_TRANSIT_DELAY = timedelta(seconds=30)
 
 
 @dataclass(frozen=True)
@@ -117,11 +119,23 @@ INSERT_SCAN = select_with_timeline_entry(
 )
 
 
+def estimate_scan_time(label: ScanCommand | ScanRequest) -> datetime:
+    """Count the time for which a stalled link held the scan, or its clip would start too late."""
+    now = get_current_time()
+    transit_delay = now - (label.sent_at or now)
+    is_delayed = MIN_TRANSIT_DELAY < transit_delay <= MAX_TRANSIT_DELAY
+    transit_delay_ms = transit_delay // timedelta(milliseconds=1) if is_delayed else 0
+    return subtract_age(now, label.command_age_ms + transit_delay_ms)
+
+
 def create_phone_scan(
-    user: UserPrincipal, device_id: str | None, workstation_id: UUID, label: LabelScan
+    user: UserPrincipal,
+    device_id: str | None,
+    workstation_id: UUID,
+    label: ScanCommand | ScanRequest,
 ) -> tuple[ScanEvent, bool]:
     """Return the scan, and whether this call created it."""
-    scanned_at = subtract_age(get_current_time(), label.command_age_ms)
+    scanned_at = estimate_scan_time(label)
     sender = execute_statement(
         SELECT_SENDER_STATE,
         account_id=user.account_id,
@@ -136,7 +150,7 @@ def create_phone_scan(
     if not sender.is_signed_in:
         raise UnauthorizedError
 
-    # A delay in transit makes a scan look later than it was. A phone sends in order, so its next
+    # A short delay still makes a scan look later than it was. A phone sends in order, so its next
     # scan must still come after it, or the recorder would swap the two parcels' footage.
     if sender.overtaken_scan_time is not None:
         scanned_at = sender.overtaken_scan_time + timedelta(milliseconds=1)

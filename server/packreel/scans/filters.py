@@ -1,27 +1,39 @@
 """Translates a `ScanFilter` to SQL conditions."""
 
+import re
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, func
 
 from packreel.accounts.calendar import get_account_time_zone, get_day_start, get_today
 from packreel.scans.codes import get_code_key, normalize_code
 from packreel.scans.models import IS_DUPLICATE, IS_MISSING_VIDEO, ScanRow
 from packreel.scans.schemas import ScanFilter
 
-# The trigram index can't serve a shorter substring.
-MIN_SUBSTRING_LENGTH = 3
+# The trigram index needs 3 characters, with a letter or digit after the first. Any other
+# substring would read every scan, so it is matched as a prefix.
+INDEXED_SUBSTRING = re.compile(r"(?=...).+[A-Z0-9]")
+INDEXED_TAIL_LENGTH = 7
 DAY_COUNTS_BY_RANGE = {"today": 1, "7d": 7}
+
+
+def build_search_condition(search_key: str) -> ColumnElement[bool]:
+    # Carriers' prefixes are shared by most codes, so the index is asked only for the tail.
+    tail = search_key[-INDEXED_TAIL_LENGTH:]
+    if not INDEXED_SUBSTRING.match(tail):
+        return ScanRow.code_key.startswith(search_key, autoescape=True)
+    contains_tail = ScanRow.code_key.contains(tail, autoescape=True)
+    if tail == search_key:
+        return contains_tail
+    return contains_tail & (func.strpos(ScanRow.code_key, search_key) > 0)
 
 
 def build_conditions(account_id: UUID, scan_filter: ScanFilter) -> list[ColumnElement[bool]]:
     conditions = [ScanRow.account_id == account_id, ~ScanRow.is_deleted]
     search_key = get_code_key(normalize_code(scan_filter.q or ""))
-    if len(search_key) >= MIN_SUBSTRING_LENGTH:
-        conditions.append(ScanRow.code_key.contains(search_key, autoescape=True))
-    elif search_key:
-        conditions.append(ScanRow.code_key.startswith(search_key, autoescape=True))
+    if search_key:
+        conditions.append(build_search_condition(search_key))
     if scan_filter.type:
         conditions.append(ScanRow.command_type == scan_filter.type)
     if scan_filter.workstation_id:

@@ -3,7 +3,7 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, RootModel
+from pydantic import AwareDatetime, Field, RootModel
 
 from packreel.api.schemas import AgeMs, DeviceId, Schema, Timestamp
 from packreel.scans.enums import CommandType, FailureReason, ScanStatus
@@ -21,6 +21,8 @@ class LabelScan(Schema):
 class ScanRequest(LabelScan):
     device_id: DeviceId
     workstation_id: UUID
+    sent_at: AwareDatetime | None = None
+    """The sender's estimate of the server's time. It reveals a delay in transit."""
 
 
 class DesktopScanRequest(LabelScan):
@@ -35,7 +37,7 @@ class StopRequest(Schema):
 class ScanCommand(LabelScan):
     type: Literal["scan"]
     workstation_id: UUID
-    sent_at: Timestamp
+    sent_at: AwareDatetime
 
 
 class StopCommand(Schema):

@@ -71,6 +71,19 @@ def test_scan_delayed_in_transit_stays_before_the_next_scan(phone):
     assert phone.list_codes() == ["NEXT", "DELAYED"]
 
 
+def test_scan_held_by_a_stalled_link_keeps_its_time(phone):
+    scan = phone.create_scan(commandAgeMs=1000, sentAt="2027-01-11T02:59:52.000Z")
+
+    assert scan["createdAt"] == "2027-01-11T02:59:51.000Z"
+
+
+@pytest.mark.parametrize(
+    "sent_at", ["2027-01-11T01:00:00Z", "2027-01-11T02:59:59Z", "2027-01-11T03:00:10Z"]
+)
+def test_sent_at_from_a_wrong_clock_is_ignored(phone, sent_at):
+    assert phone.create_scan(sentAt=sent_at)["createdAt"] == "2027-01-11T03:00:00.000Z"
+
+
 def test_scan_older_than_2_minutes_fails_without_dispatch(phone, recorder):
     scan = phone.create_scan(commandAgeMs=120_001)
 

@@ -53,6 +53,13 @@ def test_search_finds_a_tracking_number_inside_a_gs1_code(phone):
     assert len(phone.list_codes(q="9400111206206406260787")) == 2
 
 
+def test_long_search_matches_all_of_its_characters(phone):
+    phone.create_scan("SPXVN048213577301")
+    phone.create_scan("SPXTH048213577301")
+
+    assert phone.list_codes(q="VN048213577301") == ["SPXVN048213577301"]
+
+
 def test_short_search_matches_only_the_start(phone):
     phone.create_scan("TH100")
     phone.create_scan("100TH")
