@@ -8,6 +8,8 @@ workers = 2
 # No `preload_app`: psycopg must be imported after gevent has patched the standard library.
 worker_class = "gevent"
 worker_connections = 10_000
+# Longer than a proxy or phone keeps an idle connection, so neither reuses a closed one.
+keepalive = 75
 # WebSockets never finish by themselves, so a longer wait would only delay a restart.
 graceful_timeout = 3
 logconfig_dict = LOGGING_CONFIG

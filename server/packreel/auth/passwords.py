@@ -1,9 +1,9 @@
-"""Password hashing. bcrypt runs on gevent's thread pool, since it would stall every socket."""
+"""Password hashing. bcrypt runs on a thread, since it would stall every socket."""
 
 import unicodedata
 from functools import cache
 
-import gevent
+from gevent.threadpool import ThreadPool
 from passlib.context import CryptContext
 
 from packreel.settings import get_settings
@@ -15,6 +15,12 @@ def create_context(rounds: int) -> CryptContext:
     return CryptContext(schemes=["bcrypt_sha256"], bcrypt_sha256__rounds=rounds)
 
 
+@cache
+def get_hashing_pool() -> ThreadPool:
+    """One thread, so that a whole shift signing in leaves CPU time for the scans."""
+    return ThreadPool(1)
+
+
 def normalize_password(password: str) -> str:
     """Make composed and decomposed input equal: Vietnamese keyboards produce both."""
     return unicodedata.normalize("NFKC", password)
@@ -22,11 +28,11 @@ def normalize_password(password: str) -> str:
 
 def hash_password(password: str) -> str:
     context = create_context(get_settings().bcrypt_rounds)
-    return gevent.get_hub().threadpool.apply(context.hash, (normalize_password(password),))
+    return get_hashing_pool().apply(context.hash, (normalize_password(password),))
 
 
 def verify_password(password: str, password_hash: str | None) -> bool:
     """Return False if `password_hash` is None, after as much work as a real comparison."""
     context = create_context(get_settings().bcrypt_rounds)
     arguments = (normalize_password(password), password_hash)
-    return gevent.get_hub().threadpool.apply(context.verify, arguments)
+    return get_hashing_pool().apply(context.verify, arguments)
