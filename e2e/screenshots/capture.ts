@@ -17,12 +17,21 @@ async function waitForLayout(page: Page): Promise<void> {
   });
 }
 
+/** Chromium omits the change event if the page reads the query first, so this sends one too. */
+async function setColorScheme(page: Page, colorScheme: 'dark' | 'light'): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate((matches) => {
+    const event = new MediaQueryListEvent('change', { matches });
+    matchMedia('(prefers-color-scheme: dark)').dispatchEvent(event);
+  }, colorScheme === 'dark');
+}
+
 /** Saves `screenshots/<width>-<scheme>/<name>.png`, and ends on the last viewport, in light. */
 async function captureVariants(page: Page, name: string, viewports: ViewportSize[]): Promise<void> {
   for (const viewport of viewports) {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {
-      await page.emulateMedia({ colorScheme });
+      await setColorScheme(page, colorScheme);
       await waitForLayout(page);
       const directory = path.join(
         ARTIFACTS_DIRECTORY,

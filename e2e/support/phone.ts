@@ -16,6 +16,13 @@ import { FakeCamera, PHONE_CAMERA } from './FakeCamera';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
+/** Gives each media query one object, so that a test can send an event to the app's listeners. */
+const SHARE_MEDIA_QUERIES = `{
+  const createQuery = matchMedia;
+  const queries = {};
+  window.matchMedia = (text) => (queries[text] ??= createQuery(text));
+}`;
+
 export interface Phone {
   page: Page;
   context: BrowserContext;
@@ -56,6 +63,7 @@ export async function launchPhone(
     ...contextOptions,
   });
   await context.addInitScript((url) => Object.assign(window, { devApiUrl: url }), addresses.apiUrl);
+  await context.addInitScript(SHARE_MEDIA_QUERIES);
   const page = await context.newPage();
   await page.goto(route);
   return { page, context, camera, close: () => browser.close() };
