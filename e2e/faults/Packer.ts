@@ -3,12 +3,16 @@ import { setTimeout as delay } from 'node:timers/promises';
 import type { CommandType } from '@/api/types';
 import { COMMAND_TYPES } from '@/core/commandTypes';
 
+import { waitUntil } from '../../dev/stack/waitUntil';
 import type { Phone } from './Phone';
 import type { Random } from './Random';
 
 const REPEATED_LABEL_PERCENT = 10;
 const SHARED_LABEL_PERCENT = 10;
 const STOP_PERCENT = 20;
+/** A packer waits at this backlog, so that a busy machine slows the run instead of failing it. */
+const MAX_BACKLOG_COUNT = 3;
+const MAX_OUTAGE_BACKLOG_COUNT = 10;
 
 interface Label {
   code: string;
@@ -26,6 +30,7 @@ export interface ExpectedScan extends Label {
 /** Scans labels on one phone at an irregular pace. */
 export class Packer {
   readonly scans: ExpectedScan[] = [];
+  isInOutage = false;
 
   constructor(
     private readonly phone: Phone,
@@ -36,12 +41,19 @@ export class Packer {
   async scanUntilAborted(signal: AbortSignal): Promise<void> {
     const { meanIntervalMs } = this.options;
     while (!signal.aborted) {
-      await this.phone.waitUntilReady();
+      await this.waitForPhone();
       this.scanLabel(this.drawLabel());
       await delay(this.random.drawInteger(meanIntervalMs / 2, (meanIntervalMs * 3) / 2));
       if (this.random.drawBoolean(STOP_PERCENT)) await this.stopRecording();
     }
     await this.stopRecording();
+  }
+
+  private waitForPhone(): Promise<void> {
+    return waitUntil(`the phone of ${this.options.codePrefix} can take a scan`, () => {
+      const maxBacklogCount = this.isInOutage ? MAX_OUTAGE_BACKLOG_COUNT : MAX_BACKLOG_COUNT;
+      return this.phone.isRunning && this.phone.countBacklog() < maxBacklogCount;
+    });
   }
 
   private scanLabel(label: Label): void {
@@ -52,7 +64,7 @@ export class Packer {
   }
 
   private async stopRecording(): Promise<void> {
-    await this.phone.waitUntilReady();
+    await this.waitForPhone();
     this.endLastScan();
     this.phone.stopRecording();
   }

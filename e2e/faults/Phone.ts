@@ -11,14 +11,11 @@ import type { RootState } from '@/store/types';
 import { createFakeServices, type FakeServices } from '../../dev/services/createFakeServices';
 import { waitUntil } from '../../dev/stack/waitUntil';
 
-/** Packers wait at this backlog, so that an overloaded machine slows the run instead of failing it. */
-const MAX_BACKLOG_COUNT = 8;
-
 /** The app's store and outbox, without its screens. */
 export class Phone {
   readonly services: FakeServices;
+  isRunning = true;
   private store: AppStore;
-  private isRunning = true;
 
   constructor(apiUrl: string) {
     this.services = createFakeServices({ apiUrl });
@@ -33,13 +30,6 @@ export class Phone {
     await this.waitUntilRestored();
     await this.store.dispatch(signIn({ email, password }));
     await this.store.dispatch(checkIn(checkInCode));
-  }
-
-  waitUntilReady(): Promise<void> {
-    return waitUntil(
-      'the phone can take a scan',
-      () => this.isRunning && this.countBacklog() < MAX_BACKLOG_COUNT,
-    );
   }
 
   /** Returns the id of the accepted scan. */
@@ -66,7 +56,8 @@ export class Phone {
     this.isRunning = true;
   }
 
-  private countBacklog(): number {
+  /** Counts the scans whose outcome the packer doesn't know yet. */
+  countBacklog(): number {
     return selectOutboxScans(this.state).length + selectUnresolvedScans(this.state).length;
   }
 

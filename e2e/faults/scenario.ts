@@ -93,9 +93,11 @@ async function causeOutage(
 ): Promise<Outage> {
   const { stations, inject, repair } = FAULT_FACTORIES[faultName](targets, random);
   const startedAt = Date.now();
+  stations.forEach(({ packer }) => (packer.isInOutage = true));
   await inject();
   await delay(durationMs);
   await repair();
+  stations.forEach(({ packer }) => (packer.isInOutage = false));
   const repairedAt = Date.now();
   const problems = await waitForNoProblems(() =>
     listRecoveryProblems(supervisor, targets.stations, repairedAt),
