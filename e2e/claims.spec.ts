@@ -105,10 +105,12 @@ test('a scanned return is shown beside its packing video, and can be saved and h
     await expect(page.getByRole('figure')).toHaveText([/^New packing/, /^Return goods/]);
   });
 
+  const returnVideo = page.getByRole('group', { name: 'Return goods' });
+
   await test.step('the copy, the original, a frame and the list download', async () => {
-    const copy = await downloadFile(page.getByRole('button', { name: 'Save video' }));
-    const untouched = await downloadFile(page.getByRole('link', { name: 'Original' }));
-    const frame = await downloadFile(page.getByRole('button', { name: 'Save this frame' }).first());
+    const copy = await downloadFile(returnVideo.getByRole('button', { name: 'Save video' }));
+    const untouched = await downloadFile(returnVideo.getByRole('link', { name: 'Original' }));
+    const frame = await downloadFile(returnVideo.getByRole('button', { name: 'Save this frame' }));
     const list = await downloadFile(page.getByRole('button', { name: 'Export Excel file' }));
 
     expect(probeMedia(copy.path)).toMatchObject({ codec: 'h264', durationSec: 6 });
@@ -118,7 +120,7 @@ test('a scanned return is shown beside its packing video, and can be saved and h
   });
 
   await test.step('a hold keeps its note as text, also after a reload', async () => {
-    await page.getByRole('button', { name: 'Hold video' }).click();
+    await returnVideo.getByRole('button', { name: 'Hold video' }).click();
     await page.getByLabel('Note').fill('<b>Claim 4471</b>');
     await page.getByRole('dialog').getByRole('button', { name: 'Hold video' }).click();
     await expect(page.getByRole('dialog')).toBeHidden();

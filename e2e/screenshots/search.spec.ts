@@ -35,9 +35,16 @@ test.describe('with history', () => {
     test.slow();
     const { page, context } = await openDesktop({ route: SEARCH_ROUTE });
     await signInToSearch(page, warehouse.logins.supervisor);
+    await page.getByLabel('Type').selectOption('Ship Out');
+    await page
+      .getByRole('button', { name: /\d:\d\d.*Ship Out/ })
+      .first()
+      .click();
+    await page.getByRole('group', { name: 'Ship Out' }).waitFor();
     await waitForPictures(page);
     await captureDesktop(page, 'search-results');
 
+    await page.getByLabel('Type').selectOption('All types');
     await page.getByRole('button', { name: 'No video', exact: true }).click();
     await page.getByLabel('Dates').selectOption('Choose dates');
     await page.getByLabel('From').fill('2020-01-01');
@@ -58,14 +65,14 @@ test.describe('with history', () => {
       .click();
     await expect(page.locator('video')).toHaveCount(2);
     await waitUntilPlaying(page.locator('video').last());
-    await page.getByRole('button', { name: 'Hold video' }).click();
+    await page.getByRole('button', { name: 'Hold video' }).first().click();
     await page.getByLabel('Note').fill('Shopee claim 2701118KQ4: buyer says the box was empty');
     await captureDesktop(page, 'search-hold');
     await page.getByRole('dialog').getByRole('button', { name: 'Hold video' }).click();
     await expect(page.getByRole('button', { name: 'Edit hold' })).toBeVisible();
     await captureDesktop(page, 'search-return');
 
-    await page.getByRole('button', { name: 'Export for a marketplace' }).click();
+    await page.getByRole('button', { name: 'Export for a marketplace' }).first().click();
     await page.getByRole('slider', { name: 'Start' }).fill('4');
     await waitForPictures(page);
     await captureDesktop(page, 'search-marketplace');
@@ -100,7 +107,7 @@ test.describe('with history', () => {
     await page.getByRole('button', { name: 'Videos' }).click();
     await waitForPictures(page);
     await context.setOffline(true);
-    await expect(page.getByText('may be out of date')).toHaveCount(2);
+    await expect(page.getByText('may be out of date')).toBeVisible();
     await captureDesktop(page, 'search-offline');
   });
 });

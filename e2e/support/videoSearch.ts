@@ -19,7 +19,7 @@ export async function waitUntilPlaying(video: Locator): Promise<void> {
 
 /** Creates a share link for the selected scan, and leaves its dialog open. */
 export async function createShareLink(page: Page): Promise<string> {
-  await page.getByRole('button', { name: 'Share link' }).click();
+  await page.getByRole('button', { name: 'Share link' }).first().click();
   await page.getByRole('button', { name: 'Create link' }).click();
   return page.getByLabel('Link address').inputValue();
 }

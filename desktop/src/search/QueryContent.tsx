@@ -12,11 +12,14 @@ import styles from './QueryContent.module.css';
 
 interface QueryContentProps<Data> {
   query: { currentData?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown };
+  /** False if another part of the page already says when the server is unreachable. */
+  hasStaleNotice?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders a query's data, or its loading or error state. Old data stays, under a notice. */
-export function QueryContent<Data>({ query, children }: QueryContentProps<Data>): ReactElement {
+export function QueryContent<Data>(props: QueryContentProps<Data>): ReactElement {
+  const { query, hasStaleNotice = true, children } = props;
   const { t, i18n } = useTranslation(['common', 'search']);
   const { currentData, error, isFetching, refetch } = query;
   const retryButton = (
@@ -28,7 +31,7 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
   if (currentData !== undefined) {
     return (
       <>
-        {error !== undefined && (
+        {hasStaleNotice && error !== undefined && (
           <Banner tone="warning" icon={CloudOff} action={retryButton}>
             {t('search:list.stale')}
           </Banner>

@@ -52,10 +52,6 @@
   font: var(--font-secondary);
 }
 
-.expiry {
-  text-align: center;
-}
-
 .facts {
   display: flex;
   flex-direction: column;

@@ -33,7 +33,15 @@ export function SharedVideoView({ video, onPlaybackError }: SharedVideoViewProps
         <span className={styles.subject}>{t('title')}</span>
         <CodeLabel code={code} isHighlighted />
       </h1>
-      <VideoPlayer videoRef={videoRef} url={download.url} code={code} onError={onPlaybackError} />
+      <VideoPlayer
+        videoRef={videoRef}
+        url={download.url}
+        code={code}
+        onError={onPlaybackError}
+        caption={
+          <p className={styles.expiry}>{t('expiry', { date: formatDate(video.expiresAt) })}</p>
+        }
+      />
       <Card className={styles.facts}>
         {video.isPartial && (
           <Banner tone="warning" title={t('domain:partialVideo')}>
@@ -54,7 +62,6 @@ export function SharedVideoView({ video, onPlaybackError }: SharedVideoViewProps
         <LinkButton variant="primary" size="large" icon={Download} href={download.url} download>
           {t('download', { size: formatBytes(download.sizeBytes) })}
         </LinkButton>
-        <p className={styles.expiry}>{t('expiry', { date: formatDate(video.expiresAt) })}</p>
       </Card>
     </main>
   );

@@ -18,7 +18,7 @@ export function HoldDialog({ scan, onClose }: VideoDialogProps): ReactElement {
   const { t, i18n } = useTranslation(['claims', 'common']);
   const formId = useId();
   const { hold } = scan.video;
-  const [note, setNote] = useState(hold?.note ?? '');
+  const [note, setNote] = useState(hold?.note.replace(/\s+/g, ' ') ?? '');
   const [isReleasing, setIsReleasing] = useState(false);
   const [holdVideo, { isLoading, error }] = useHoldVideoMutation();
   const [releaseHold] = useReleaseHoldMutation();

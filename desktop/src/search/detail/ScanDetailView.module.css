@@ -11,6 +11,11 @@
   border-top: var(--size-border) solid var(--color-divider);
 }
 
+.actions > :is(button, a) {
+  flex: auto;
+  padding-inline: var(--space-sm);
+}
+
 .videos {
   /* Leaves room for the page's header, the code and the actions. */
   --video-max-height: max(240px, 100dvh - 366px);
@@ -23,8 +28,9 @@
 
 .captionTitle {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: var(--space-xs);
+  gap: 0 var(--space-sm);
   font: var(--font-label);
 }
 
@@ -33,18 +39,15 @@
   font: var(--font-caption);
 }
 
+.scanVideo,
 .missingVideo {
-  display: grid;
-  align-content: start;
+  display: flex;
+  flex-direction: column;
   gap: var(--space-md);
 }
 
-.sections {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(100%, 340px), 1fr));
-  align-items: start;
-  gap: var(--space-lg);
-  margin-top: var(--space-xs);
+.missingVideo {
+  --video-max-height: 238px;
 }
 
 .section {

@@ -1,12 +1,9 @@
-import { Lock } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetScanDetailQuery } from '@/api/endpoints/ordersApi';
 import type { ScanDetail } from '@/api/types';
-import { isPlayable } from '@/core/videoAvailability';
 
-import { Badge } from '../../ui/Badge';
 import { Banner } from '../../ui/Banner';
 import { CodeLabel } from '../../ui/CodeLabel';
 import { VideoPlaceholder } from '../../ui/VideoPlayer';
@@ -17,8 +14,6 @@ import { DETAIL_QUERY_OPTIONS } from './detailQueryOptions';
 import { findCounterpart } from './findCounterpart';
 import styles from './ScanDetailView.module.css';
 import { ScanVideo } from './ScanVideo';
-import { VideoActions } from './VideoActions';
-import { VideoFacts } from './VideoFacts';
 
 interface ScanDetailViewProps {
   scanId: string;
@@ -27,10 +22,10 @@ interface ScanDetailViewProps {
 }
 
 export function ScanDetailView({ scanId, autoPlay, onSelect }: ScanDetailViewProps): ReactElement {
-  const { t } = useTranslation(['orders', 'claims']);
+  const { t } = useTranslation('orders');
   const query = useGetScanDetailQuery(scanId, DETAIL_QUERY_OPTIONS);
   return (
-    <QueryContent query={query}>
+    <QueryContent query={query} hasStaleNotice={false}>
       {(scan) => (
         <>
           <header className={styles.header}>
@@ -38,29 +33,19 @@ export function ScanDetailView({ scanId, autoPlay, onSelect }: ScanDetailViewPro
               <CodeLabel code={scan.code} isHighlighted />
             </h2>
             <ScanBadges scan={scan} />
-            {scan.video?.hold && (
-              <Badge tone="neutral" icon={Lock}>
-                {t('claims:hold.active')}
-              </Badge>
-            )}
           </header>
-          <Videos scan={scan} autoPlay={autoPlay} />
-          {isPlayable(scan) && <VideoActions scan={scan} />}
-          {scan.isPartial && <Banner tone="warning">{t('video.partial')}</Banner>}
           {scan.isPackingMissing && <Banner tone="warning">{t('detail.packingMissing')}</Banner>}
-          <div className={styles.sections}>
-            {scan.occurrences.length > 0 && (
-              <section className={styles.section}>
-                <h3>{t('occurrences.otherTypes')}</h3>
-                <ul className={styles.occurrences}>
-                  {scan.occurrences.map((occurrence) => (
-                    <ScanRow key={occurrence.id} scan={occurrence} onSelect={onSelect} />
-                  ))}
-                </ul>
-              </section>
-            )}
-            {isPlayable(scan) && <VideoFacts video={scan.video} />}
-          </div>
+          <Videos scan={scan} autoPlay={autoPlay} />
+          {scan.occurrences.length > 0 && (
+            <section className={styles.section}>
+              <h3>{t('occurrences.otherTypes')}</h3>
+              <ul className={styles.occurrences}>
+                {scan.occurrences.map((occurrence) => (
+                  <ScanRow key={occurrence.id} scan={occurrence} onSelect={onSelect} />
+                ))}
+              </ul>
+            </section>
+          )}
         </>
       )}
     </QueryContent>

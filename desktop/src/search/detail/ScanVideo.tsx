@@ -1,4 +1,4 @@
-import { CircleDot, ImageDown } from 'lucide-react';
+import { ImageDown, Lock } from 'lucide-react';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +6,8 @@ import type { ScanDetail } from '@/api/types';
 import { getVideoAvailability, isPlayable } from '@/core/videoAvailability';
 import { formatDuration } from '@/i18n/formatDuration';
 
+import { Badge } from '../../ui/Badge';
+import { Banner } from '../../ui/Banner';
 import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { UserText } from '../../ui/UserText';
@@ -14,28 +16,36 @@ import { useStartExport } from '../exports/ExportsProvider';
 import { useAccountDates } from '../useAccountDates';
 import { VIDEO_APPEARANCES } from '../videos/videoAppearances';
 import styles from './ScanDetailView.module.css';
+import { VideoActions } from './VideoActions';
+import { VideoFacts } from './VideoFacts';
 
 interface ScanVideoProps {
   scan: ScanDetail;
   autoPlay?: boolean;
   /** Whether it is one of two videos side by side. */
   isCompared: boolean;
-  /** Whether it is the video that the actions below apply to. */
+  /** False for the video that is only shown for comparison. */
   isSelected?: boolean;
 }
 
+/** One scan's video, with its own actions, so that nobody saves the wrong one of a pair. */
 export function ScanVideo(props: ScanVideoProps): ReactElement {
-  const { scan, autoPlay, isCompared, isSelected } = props;
-  const { t } = useTranslation(['search', 'domain']);
+  const { scan, autoPlay, isCompared, isSelected = false } = props;
+  const { t } = useTranslation(['search', 'domain', 'claims', 'orders']);
   const { formatDayTime } = useAccountDates();
   const startExport = useStartExport();
   const videoRef = useRef<HTMLVideoElement>(null);
 
+  const commandType = t(`domain:commandTypes.${scan.commandType}`);
   const caption = (
     <div>
       <p className={styles.captionTitle}>
-        {isCompared && isSelected && <CircleDot size={16} />}
-        {t(`domain:commandTypes.${scan.commandType}`)} · {formatDayTime(scan.createdAt)}
+        {commandType} · {formatDayTime(scan.createdAt)}
+        {scan.video?.hold && (
+          <Badge tone="neutral" icon={Lock}>
+            {t('claims:hold.active')}
+          </Badge>
+        )}
       </p>
       <p className={styles.captionDetail}>
         <UserText>{[scan.workstationName, scan.userName].filter(Boolean).join(' · ')}</UserText>
@@ -65,21 +75,26 @@ export function ScanVideo(props: ScanVideoProps): ReactElement {
   }
 
   return (
-    <VideoPlayer
-      videoRef={videoRef}
-      url={scan.video.url}
-      code={scan.code}
-      autoPlay={autoPlay}
-      caption={caption}
-    >
-      {isCompared ? (
-        <IconButton icon={ImageDown} label={t('detail.saveFrame')} onClick={saveFrame} />
-      ) : (
-        <Button icon={ImageDown} onClick={saveFrame}>
-          {t('detail.saveFrame')}
-        </Button>
-      )}
-    </VideoPlayer>
+    <div role="group" aria-label={commandType} className={styles.scanVideo}>
+      <VideoPlayer
+        videoRef={videoRef}
+        url={scan.video.url}
+        code={scan.code}
+        autoPlay={autoPlay}
+        caption={caption}
+      >
+        {isCompared ? (
+          <IconButton icon={ImageDown} label={t('detail.saveFrame')} onClick={saveFrame} />
+        ) : (
+          <Button icon={ImageDown} onClick={saveFrame}>
+            {t('detail.saveFrame')}
+          </Button>
+        )}
+      </VideoPlayer>
+      {scan.isPartial && <Banner tone="warning">{t('orders:video.partial')}</Banner>}
+      <VideoActions scan={scan} isPrimary={isSelected} />
+      <VideoFacts video={scan.video} />
+    </div>
   );
 }
 

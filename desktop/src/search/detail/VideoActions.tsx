@@ -12,7 +12,13 @@ import { MarketplaceDialog } from './MarketplaceDialog';
 import styles from './ScanDetailView.module.css';
 import { ShareLinksDialog } from './ShareLinksDialog';
 
-export function VideoActions({ scan }: { scan: PlayableScan }): ReactElement {
+interface VideoActionsProps {
+  scan: PlayableScan;
+  /** Whether Save video is the page's main action. */
+  isPrimary: boolean;
+}
+
+export function VideoActions({ scan, isPrimary }: VideoActionsProps): ReactElement {
   const { t } = useTranslation(['claims', 'search']);
   const startExport = useStartExport();
   const [dialog, setDialog] = useState<'marketplace' | 'links' | 'hold' | null>(null);
@@ -22,7 +28,7 @@ export function VideoActions({ scan }: { scan: PlayableScan }): ReactElement {
   return (
     <div className={styles.actions}>
       <Button
-        variant="primary"
+        variant={isPrimary ? 'primary' : 'secondary'}
         icon={Download}
         title={t('save.labeledMessage')}
         onClick={() =>
@@ -40,7 +46,7 @@ export function VideoActions({ scan }: { scan: PlayableScan }): ReactElement {
       <Button icon={Lock} onClick={() => setDialog('hold')}>
         {t(hold ? 'search:detail.editHold' : 'hold.submit')}
       </Button>
-      <LinkButton variant="plain" href={original.url} download title={t('save.originalMessage')}>
+      <LinkButton href={original.url} download title={t('save.originalMessage')}>
         {t('search:detail.original', { size: formatBytes(original.sizeBytes) })}
       </LinkButton>
       {dialog === 'marketplace' && <MarketplaceDialog {...dialogProps} />}

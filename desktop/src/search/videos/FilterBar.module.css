@@ -1,8 +1,13 @@
-.bar {
+.bar,
+.filters {
   display: flex;
   flex-wrap: wrap;
   align-items: flex-start;
   gap: var(--space-sm);
+}
+
+.filters {
+  flex: 1 1 480px;
 }
 
 .search {

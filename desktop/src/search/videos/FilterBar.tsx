@@ -54,45 +54,47 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
           )
         }
       />
-      <DateFilter filter={filter} onChange={update} />
-      <OptionalSelect
-        label={t('filters.type')}
-        allLabel={t('filters.allTypes')}
-        options={COMMAND_TYPES.map((value) => ({
-          value,
-          label: t(`domain:commandTypes.${value}`),
-        }))}
-        value={filter.type}
-        onChange={(type) => update({ type })}
-      />
-      <OptionalSelect
-        label={t('search:filters.packer')}
-        allLabel={t('search:filters.allPackers')}
-        options={packers.map(({ id, displayName }) => ({ value: id, label: displayName }))}
-        value={filter.userId}
-        onChange={(userId) => update({ userId })}
-      />
-      <OptionalSelect
-        label={t('filters.workstation')}
-        allLabel={t('filters.allWorkstations')}
-        options={workstations.map(({ id, name }) => ({ value: id, label: name }))}
-        value={filter.workstationId}
-        onChange={(workstationId) => update({ workstationId })}
-      />
-      <ToggleButton
-        icon={VideoOff}
-        isPressed={Boolean(filter.noVideo)}
-        onClick={() => update({ noVideo: !filter.noVideo || undefined })}
-      >
-        {t('filters.noVideo')}
-      </ToggleButton>
-      <ToggleButton
-        icon={Copy}
-        isPressed={Boolean(filter.dup)}
-        onClick={() => update({ dup: !filter.dup || undefined })}
-      >
-        {t('filters.duplicates')}
-      </ToggleButton>
+      <div className={styles.filters}>
+        <DateFilter filter={filter} onChange={update} />
+        <OptionalSelect
+          label={t('filters.type')}
+          allLabel={t('filters.allTypes')}
+          options={COMMAND_TYPES.map((value) => ({
+            value,
+            label: t(`domain:commandTypes.${value}`),
+          }))}
+          value={filter.type}
+          onChange={(type) => update({ type })}
+        />
+        <OptionalSelect
+          label={t('search:filters.packer')}
+          allLabel={t('search:filters.allPackers')}
+          options={packers.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+          value={filter.userId}
+          onChange={(userId) => update({ userId })}
+        />
+        <OptionalSelect
+          label={t('filters.workstation')}
+          allLabel={t('filters.allWorkstations')}
+          options={workstations.map(({ id, name }) => ({ value: id, label: name }))}
+          value={filter.workstationId}
+          onChange={(workstationId) => update({ workstationId })}
+        />
+        <ToggleButton
+          icon={VideoOff}
+          isPressed={Boolean(filter.noVideo)}
+          onClick={() => update({ noVideo: !filter.noVideo || undefined })}
+        >
+          {t('filters.noVideo')}
+        </ToggleButton>
+        <ToggleButton
+          icon={Copy}
+          isPressed={Boolean(filter.dup)}
+          onClick={() => update({ dup: !filter.dup || undefined })}
+        >
+          {t('filters.duplicates')}
+        </ToggleButton>
+      </div>
     </div>
   );
 }

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { ScanFilter } from '@/api/types';
 import { MIN_SUBSTRING_LENGTH, normalizeCode } from '@/core/code';
 
-import { Button } from '../../ui/Button';
+import { RECORDER_URL } from '../../recorder/urls';
+import { Button, LinkButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 
 interface NoResultsProps {
@@ -14,11 +15,20 @@ interface NoResultsProps {
 }
 
 export function NoResults({ filter, onFilterChange }: NoResultsProps): ReactElement {
-  const { t } = useTranslation('orders');
+  const { t } = useTranslation(['orders', 'search']);
   const { q, ...otherFields } = filter;
   const search = normalizeCode(q ?? '');
   const isFiltered = Object.values(otherFields).some(Boolean);
-  if (!search && !isFiltered) return <EmptyState icon={PackageOpen} title={t('empty.title')} />;
+  if (!search && !isFiltered) {
+    return (
+      <EmptyState
+        icon={PackageOpen}
+        title={t('search:empty.title')}
+        message={t('search:empty.message')}
+        action={<LinkButton href={RECORDER_URL}>{t('search:empty.openRecorder')}</LinkButton>}
+      />
+    );
+  }
 
   const longSearchHint = isFiltered ? 'filteredSearchHint' : 'searchHint';
   const hint = search.length < MIN_SUBSTRING_LENGTH ? 'shortSearchHint' : longSearchHint;

@@ -16,6 +16,10 @@
   overflow: hidden;
 }
 
+.list > [role='status'] {
+  margin: var(--space-sm) var(--space-sm) 0;
+}
+
 .detail {
   gap: var(--space-md);
   padding: var(--space-lg);
