@@ -9,7 +9,7 @@ from tempfile import TemporaryFile
 from pydantic import BaseModel, PositiveFloat, ValidationError
 
 PROBE_TIMEOUT_SEC = 60
-JOB_TIMEOUT_SEC = 30 * 60
+CPU_TIME_LIMIT_SEC = 60 * 60
 THREAD_COUNT = 2
 # Gets a tenth of a core that the API also wants.
 NICENESS = 10
@@ -63,8 +63,8 @@ def run_ffmpeg(
     """
     threads = ("-threads", str(THREAD_COUNT))
     command = [
-        *("timeout", "--signal=KILL", str(JOB_TIMEOUT_SEC), "nice", "-n", str(NICENESS)),
-        *("ffmpeg", "-nostdin", "-y", "-progress", "pipe:1", "-filter_threads", "1"),
+        *("nice", "-n", str(NICENESS), "ffmpeg", "-timelimit", str(CPU_TIME_LIMIT_SEC)),
+        *("-nostdin", "-y", "-progress", "pipe:1", "-filter_threads", "1"),
         *(*threads, *arguments, *threads, output_path.name),
     ]
     with (
