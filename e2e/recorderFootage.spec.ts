@@ -1,3 +1,5 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import { pressStop, typeCode, waitForVideo } from './recorder/actions';
 import {
   COUNTER_FORMAT,
@@ -16,6 +18,8 @@ import {
 /** Allows for the preview's lag, and for the request's travel time in a scan's age. */
 const TOLERANCE_FRAMES = FRAME_RATE;
 const PARCEL_FRAMES = 6 * FRAME_RATE;
+/** The length of the clip under test, which outlasts the start of timer throttling. */
+const MINIMIZED_PACKING_MS = 8000;
 
 /** Returns the frames on the preview just before and just after `action`. */
 async function bracketAction(page, action) {
@@ -103,13 +107,14 @@ test('two scan commands 50 ms apart are both saved with a playable video', async
 });
 
 test('no frame is lost while the window is minimized', async ({
-  recorder: { browser, page, packer },
+  recorder: { browser, packer },
 }) => {
-  await browser.setMinimized(true);
-
-  await packer.createScan('FIRST-PARCEL');
-  await expect(page.getByRole('timer')).toHaveText(/0:0[89]|0:[1-5]\d/);
-  await packer.stopScan((await packer.createScan('SECOND-PARCEL')).id);
+  await browser.runMinimized(async () => {
+    await packer.createScan('FIRST-PARCEL');
+    await delay(MINIMIZED_PACKING_MS);
+    await packer.stopScan((await packer.createScan('SECOND-PARCEL')).id);
+    await waitForVideo(packer, 'SECOND-PARCEL');
+  });
 
   const clips = [await readClip(packer, 'FIRST-PARCEL'), await readClip(packer, 'SECOND-PARCEL')];
   expect(clips[0].length).toBeGreaterThan(6 * FRAME_RATE);

@@ -10,16 +10,22 @@ import { DESKTOP_VIEWPORT } from '../support/desktop';
 /** Starts the browser's strongest timer throttling after 5 s in the background, not 5 minutes. */
 const EARLY_THROTTLING_FEATURE = 'IntensiveWakeUpThrottling:grace_period_seconds/5';
 
-/**
- * Chromium as a warehouse runs it. A browser that Playwright launches can't be killed, and it
- * treats a minimized page as visible.
- */
+interface Connection {
+  browser: Browser;
+  page: Page;
+}
+
+/** Chromium as a warehouse runs it: it can be killed, and it throttles pages in the background. */
 export class UnmanagedBrowser {
   private constructor(
     private readonly process: ManagedProcess,
-    readonly browser: Browser,
-    readonly page: Page,
+    private readonly url: string,
+    private connection: Connection,
   ) {}
+
+  get page(): Page {
+    return this.connection.page;
+  }
 
   /** Launching again with the same `directory` restarts the same PC. */
   static async launch(directory: string, cameraPath: string): Promise<UnmanagedBrowser> {
@@ -40,25 +46,31 @@ export class UnmanagedBrowser {
     const process = new ManagedProcess({ command, logPath }).start();
     const url = `http://127.0.0.1:${port}`;
     await waitUntil('Chromium accepts connections', () => isResponding(`${url}/json/version`));
-    const browser = await chromium.connectOverCDP(url, { noDefaults: true });
-    const page = browser.contexts()[0]?.pages()[0];
-    if (!page) throw new Error(`Chromium has no page; see ${logPath}`);
-    return new UnmanagedBrowser(process, browser, page);
+    return new UnmanagedBrowser(process, url, await connect(url));
   }
 
-  async setMinimized(isMinimized: boolean): Promise<void> {
-    const session = await this.page.context().newCDPSession(this.page);
-    const { windowId } = await session.send('Browser.getWindowForTarget');
-    const windowState = isMinimized ? 'minimized' : 'normal';
-    await session.send('Browser.setWindowBounds', { windowId, bounds: { windowState } });
-    await waitUntil(`the window is ${windowState}`, () =>
-      this.page.evaluate((expected) => document.hidden === expected, isMinimized),
+  /**
+   * Runs `action` with the window minimized. Playwright keeps a page visible while it is attached,
+   * so it detaches meanwhile, and `page` is a new object afterwards.
+   */
+  async runMinimized<Result>(action: () => Promise<Result>): Promise<Result> {
+    await this.page.evaluate(() =>
+      document.addEventListener('visibilitychange', () => (sessionStorage.wasHidden = 'true')),
     );
+    await this.setWindowState('minimized');
+    await this.connection.browser.close();
+    const result = await action();
+    this.connection = await connect(this.url);
+    await this.setWindowState('normal');
+    if (!(await this.page.evaluate(() => sessionStorage.wasHidden))) {
+      throw new Error('page stayed visible in a minimized window');
+    }
+    return result;
   }
 
   /** Lists this browser's processes, each with its CPU time in seconds. */
   async listProcesses(): Promise<{ type: string; id: number; cpuTime: number }[]> {
-    const session = await this.browser.newBrowserCDPSession();
+    const session = await this.connection.browser.newBrowserCDPSession();
     const { processInfo } = await session.send('SystemInfo.getProcessInfo');
     await session.detach();
     return processInfo;
@@ -74,4 +86,17 @@ export class UnmanagedBrowser {
   kill(): Promise<void> {
     return this.process.stop('SIGKILL');
   }
+
+  private async setWindowState(windowState: 'minimized' | 'normal'): Promise<void> {
+    const session = await this.page.context().newCDPSession(this.page);
+    const { windowId } = await session.send('Browser.getWindowForTarget');
+    await session.send('Browser.setWindowBounds', { windowId, bounds: { windowState } });
+  }
+}
+
+async function connect(url: string): Promise<Connection> {
+  const browser = await chromium.connectOverCDP(url, { noDefaults: true });
+  const page = browser.contexts()[0]?.pages()[0];
+  if (!page) throw new Error(`Chromium at ${url} has no page`);
+  return { browser, page };
 }
