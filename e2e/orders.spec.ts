@@ -1,28 +1,8 @@
-import type { Page } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
-import { statSync } from 'node:fs';
-
 import { expect, test } from './support/fixtures';
 import { findLongScan, getButton, getOrderRow, playVideo } from './support/orders';
+import { downloadFile, probeMedia } from './support/videoSearch';
 
 test.use({ hasHistory: true });
-
-/** Presses a button that ends in the share sheet, and returns the shared file. */
-async function shareFile(page: Page, buttonName: string): Promise<{ name: string; path: string }> {
-  const downloadEvent = page.waitForEvent('download', { timeout: 90_000 });
-  await getButton(page, buttonName).click();
-  const download = await downloadEvent;
-  return { name: download.suggestedFilename(), path: await download.path() };
-}
-
-function probeFile(filePath: string): { codec: string; durationSec: number } {
-  const entries = ['-show_entries', 'stream=codec_name:format=duration', '-of', 'json'];
-  const output = execFileSync('ffprobe', ['-v', 'error', ...entries, filePath], {
-    encoding: 'utf8',
-  });
-  const { streams, format } = JSON.parse(output);
-  return { codec: streams[0].codec_name, durationSec: Number(format.duration) };
-}
 
 test('the last six digits lead to a playing video, a public link and a marketplace export', async ({
   warehouse,
@@ -48,12 +28,13 @@ test('the last six digits lead to a playing video, a public link and a marketpla
 
   await getButton(page, 'Close').click();
   await getButton(page, 'Export for a marketplace').click();
-  const file = await shareFile(page, 'Export 1:00 clip');
+  const file = await downloadFile(getButton(page, 'Export 1:00 clip'));
+  const media = probeMedia(file.path);
   expect(file.name).toContain(code);
-  expect(probeFile(file.path).codec).toBe('h264');
-  expect(probeFile(file.path).durationSec).toBeGreaterThan(59);
-  expect(probeFile(file.path).durationSec).toBeLessThanOrEqual(60);
-  expect(statSync(file.path).size).toBeLessThanOrEqual(30_000_000);
+  expect(media.codec).toBe('h264');
+  expect(media.durationSec).toBeGreaterThan(59);
+  expect(media.durationSec).toBeLessThanOrEqual(60);
+  expect(media.sizeBytes).toBeLessThanOrEqual(30_000_000);
 });
 
 test('a frame and the filtered list reach the share sheet', async ({ warehouse, openPhone }) => {
@@ -64,12 +45,12 @@ test('a frame and the filtered list reach the share sheet', async ({ warehouse, 
   });
 
   await getButton(page, 'Save a frame').click();
-  expect(probeFile((await shareFile(page, 'Save photo')).path).codec).toBe('mjpeg');
+  expect(probeMedia((await downloadFile(getButton(page, 'Save photo'))).path).codec).toBe('mjpeg');
 
   await page.goto('/orders');
   await getButton(page, 'Duplicates').click();
   await getButton(page, 'Export this list').click();
-  expect((await shareFile(page, 'Export Excel file')).name).toMatch(/\.xlsx$/);
+  expect((await downloadFile(getButton(page, 'Export Excel file'))).name).toMatch(/\.xlsx$/);
 });
 
 test("another workstation's scan waits above a scrolled list, which doesn't move", async ({

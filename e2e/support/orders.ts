@@ -1,8 +1,9 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { ScanEvent } from '@/api/types';
 
 import type { Warehouse } from '../../dev/stack/Warehouse';
+import { waitUntilPlaying } from './videoSearch';
 
 /** The duration of the seeded history's longest clip, which needs trimming for a marketplace. */
 const LONG_VIDEO_DURATION_SEC = 73;
@@ -23,7 +24,5 @@ export async function findLongScan(warehouse: Warehouse): Promise<ScanEvent> {
 
 export async function playVideo(page: Page): Promise<void> {
   await getButton(page, 'Play video').click();
-  const getPosition = () =>
-    page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
-  await expect.poll(getPosition).toBeGreaterThan(0.2);
+  await waitUntilPlaying(page.locator('video'));
 }

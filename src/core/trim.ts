@@ -1,5 +1,5 @@
 /** The strictest marketplace (Shopee) takes a video of at most one minute. */
-export const MAX_TRIM_LENGTH_SEC = 60;
+const MAX_TRIM_LENGTH_SEC = 60;
 const MIN_TRIM_LENGTH_SEC = 1;
 
 /** A part of a video, in whole seconds. */

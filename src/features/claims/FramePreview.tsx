@@ -1,11 +1,10 @@
 import { useEventListener } from 'expo';
-import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
+import type { VideoPlayer } from 'expo-video';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { PlayableScan } from '@/core/videoAvailability';
-import { configureSilentPlayer } from '@/features/orders/detail/usePlayback';
-import { useServices } from '@/services';
+import { SilentVideo, useSilentPlayer } from '@/features/orders/SilentVideo';
 import { cameraColors, radius } from '@/ui/tokens';
 
 /** Leaves room on a short screen for the sliders that drive the preview. */
@@ -22,10 +21,8 @@ interface FramePreviewProps {
 
 /** Shows the still frame at `positionSec`. */
 export function FramePreview({ video, positionSec }: FramePreviewProps): ReactElement {
-  const { apiUrl } = useServices();
   const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
-  const [url] = useState(apiUrl + video.url);
-  const player = useVideoPlayer(url, configureSilentPlayer);
+  const player = useSilentPlayer(video.url);
   const [hasLoaded, setHasLoaded] = useState(false);
 
   useEventListener(player, 'statusChange', ({ status }) => {
@@ -36,15 +33,7 @@ export function FramePreview({ video, positionSec }: FramePreviewProps): ReactEl
 
   return (
     <View aria-hidden style={[styles.frame, { height, aspectRatio: video.width / video.height }]}>
-      <VideoView
-        player={player}
-        nativeControls={false}
-        contentFit="contain"
-        surfaceType="textureView"
-        allowsVideoFrameAnalysis={false}
-        playsInline
-        style={styles.video}
-      />
+      <SilentVideo player={player} />
     </View>
   );
 }
@@ -57,5 +46,4 @@ const styles = StyleSheet.create({
     backgroundColor: cameraColors.background,
     borderRadius: radius.card,
   },
-  video: { width: '100%', height: '100%' },
 });

@@ -210,6 +210,17 @@ describe('live updates', () => {
     expect(getTexts(/^NEW/)).toEqual([]);
   });
 
+  it('appear once the list has come to rest at its top', async () => {
+    const { server } = await renderOrders(buildHistory(30));
+    await scrollTo(200);
+    await runInApp(() => server.addScan({ ...OTHER_DESK, id: 'new-1', code: 'NEW1' }));
+
+    await scrollTo(0);
+    await advanceApp(200);
+
+    expect(screen.getByText('NEW1')).toBeOnTheScreen();
+  });
+
   it('catch up after a reconnect', async () => {
     const { server } = await renderOrders([{ ...OTHER_DESK, status: 'recording' }]);
     await runInApp(() => server.setReachable(false));

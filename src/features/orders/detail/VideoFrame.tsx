@@ -1,4 +1,3 @@
-import { VideoView } from 'expo-video';
 import Play from 'lucide-react-native/icons/play';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
@@ -14,11 +13,11 @@ import { Text } from '@/ui/Text';
 import { cameraColors, radius, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
+import { SilentVideo } from '../SilentVideo';
 import { ThumbnailImage } from '../ThumbnailImage';
 import type { Playback } from './usePlayback';
 
 const PLAY_BUTTON_SIZE = 64;
-const FULLSCREEN_OPTIONS = { enable: true, orientation: 'landscape' } as const;
 
 interface VideoFrameProps {
   scan: PlayableScan;
@@ -34,17 +33,7 @@ export function VideoFrame({ scan, playback }: VideoFrameProps): ReactElement {
   return (
     // A portrait video is letterboxed, so that its actions stay in view.
     <View style={[styles.frame, { aspectRatio: Math.max(1, video.width / video.height) }]}>
-      <VideoView
-        player={playback.player}
-        nativeControls={playback.state === 'started'}
-        fullscreenOptions={FULLSCREEN_OPTIONS}
-        contentFit="contain"
-        // Android's default surface ignores rounded corners and screen transitions.
-        surfaceType="textureView"
-        allowsVideoFrameAnalysis={false}
-        playsInline
-        style={styles.video}
-      />
+      <SilentVideo player={playback.player} hasControls={playback.state === 'started'} />
       {playback.state === 'idle' && (
         <Touchable aria-label={t('video.play')} onPress={playback.start} style={styles.overlay}>
           <ThumbnailImage order={scan} />
@@ -82,7 +71,6 @@ const styles = StyleSheet.create({
     backgroundColor: cameraColors.background,
     borderRadius: radius.card,
   },
-  video: { position: 'absolute', width: '100%', height: '100%' },
   overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   playButton: {
     alignItems: 'center',

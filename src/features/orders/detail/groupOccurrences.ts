@@ -1,6 +1,6 @@
 import type { ScanDetail, ScanEvent } from '@/api/types';
 
-export interface OccurrenceGroup {
+interface OccurrenceGroup {
   name: 'first' | 'otherTypes' | 'earlier' | 'later';
   scans: ScanEvent[];
 }

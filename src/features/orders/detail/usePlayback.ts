@@ -1,23 +1,19 @@
 import { useEventListener } from 'expo';
 import { useIsFocused } from 'expo-router';
-import { useVideoPlayer, type VideoPlayer } from 'expo-video';
+import type { VideoPlayer } from 'expo-video';
 import { useEffect, useRef, useState } from 'react';
 
 import { ordersApi } from '@/api/endpoints/ordersApi';
 import { useServices } from '@/services';
 import { useAppDispatch } from '@/store/hooks';
 
+import { useSilentPlayer } from '../SilentVideo';
+
 export interface Playback {
   player: VideoPlayer;
   state: 'idle' | 'started' | 'failed';
   start: () => void;
   retry: () => void;
-}
-
-/** Keeps a silent video from interrupting the scan tones or the user's music. */
-export function configureSilentPlayer(player: VideoPlayer): void {
-  player.muted = true;
-  player.audioMixingMode = 'mixWithOthers';
 }
 
 async function resumeWithSource(player: VideoPlayer, url: string): Promise<void> {
@@ -34,11 +30,10 @@ export function usePlayback(scanId: string, path: string): Playback {
   const { apiUrl } = useServices();
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
-  const [initialPath] = useState(path);
   const loadedPath = useRef(path);
   const [hasStarted, setHasStarted] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
-  const player = useVideoPlayer(apiUrl + initialPath, configureSilentPlayer);
+  const player = useSilentPlayer(path);
 
   async function fetchCurrentPath(): Promise<string> {
     const { initiate } = ordersApi.endpoints.getScanDetail;

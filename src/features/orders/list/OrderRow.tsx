@@ -38,10 +38,10 @@ export const OrderRow = memo(function OrderRow({
   const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
   const availability = getVideoAvailability(order);
   // An upload is brief, so its remark appears only where it can't wrap and resize the row.
-  const hasOneBadge = !order.isDuplicate && !order.isPackingMissing;
+  const hasRoomForRemark = !isNarrow && !order.isDuplicate && !order.isPackingMissing;
   const remark =
     (availability === 'failed' && getFailureMessage(order, i18n)) ||
-    (availability === 'uploading' && hasOneBadge && t('video.uploading.title'));
+    (availability === 'uploading' && hasRoomForRemark && t('video.uploading.title'));
   const time = (
     <Text variant="secondary" color="textSecondary" isTabular>
       {dateFormatter.formatTime(order.createdAt)}
