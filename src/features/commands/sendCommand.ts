@@ -2,7 +2,7 @@ import { RequestError } from '@/api/errors';
 import type { ScanEvent, Schemas } from '@/api/types';
 import { selectDeviceId } from '@/features/auth/authSlice';
 import { selectClockOffsetMs } from '@/features/connection/connectionSlice';
-import type { AppThunk } from '@/store/types';
+import type { AppThunk, RootState } from '@/store/types';
 
 import type { OutboxEntry } from './types';
 
@@ -14,13 +14,17 @@ function getCommandAgeMs(entry: OutboxEntry): number {
   return Math.max(0, Date.now() - entry.createdAt);
 }
 
+function estimateServerTime(state: RootState): string {
+  return new Date(Date.now() + selectClockOffsetMs(state)).toISOString();
+}
+
 function sendBySocket(entry: OutboxEntry): AppThunk<Promise<ScanEvent>> {
   return (_dispatch, getState, { socket }) => {
     const fields = {
       eventId: entry.eventId,
       workstationId: entry.workstationId,
       commandAgeMs: getCommandAgeMs(entry),
-      sentAt: new Date(Date.now() + selectClockOffsetMs(getState())).toISOString(),
+      sentAt: estimateServerTime(getState()),
     };
     const command: Schemas['PhoneCommand'] =
       entry.type === 'stop'
@@ -48,6 +52,7 @@ function sendByHttp(entry: OutboxEntry): AppThunk<Promise<ScanEvent>> {
             workstationId,
             code: entry.code,
             commandType: entry.commandType,
+            sentAt: estimateServerTime(getState()),
           } satisfies Schemas['ScanRequest'],
           options,
         ));
