@@ -19,6 +19,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Playwright reads a fixture's dependencies from its destructuring pattern, even an empty one.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': 'off' },
+  },
+  {
     ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': [

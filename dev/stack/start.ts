@@ -1,5 +1,5 @@
 /** `npm run dev`: prepares the dev database, then runs every part until Ctrl-C. */
-import concurrently from 'concurrently';
+import { concurrently } from 'concurrently';
 import getPort from 'get-port';
 import { existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
