@@ -1,3 +1,5 @@
+import type { i18n as I18n } from 'i18next';
+
 import type { Services } from '@/services/types';
 
 import { FakeLiveMedia } from './FakeLiveMedia';
@@ -62,5 +64,7 @@ declare global {
     devServices: FakeServices;
     /** Set before the preview loads to point it at another server. */
     devApiUrl?: string;
+    /** The browser preview's i18next instance. */
+    devI18n?: I18n;
   }
 }
