@@ -14,6 +14,7 @@ export class ChromiumRecorder {
   async start(): Promise<void> {
     this.desktop = await launchDesktop(this.location, { installation: this.installation });
     const { page } = this.desktop;
+    page.on('pageerror', (error) => console.error('Recorder error:', error));
     await page
       .getByRole('heading', { name: 'Ready to record' })
       .or(page.getByRole('region', { name: 'Recording' }))

@@ -2,7 +2,10 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { selectWorkstation } from '@/features/pairing/pairingSlice';
+
 import { FakeRecorder } from '../../dev/recorder/FakeRecorder';
+import { waitUntil } from '../../dev/stack/waitUntil';
 import {
   createCheckInCode,
   type Warehouse,
@@ -14,7 +17,7 @@ import { Phone } from './Phone';
 import { Random } from './Random';
 import { TcpProxy } from './TcpProxy';
 
-const FAKE_SCAN_INTERVAL_MS = 600;
+const FAKE_SCAN_INTERVAL_MS = 400;
 const CHROMIUM_SCAN_INTERVAL_MS = 2000;
 
 /** A workstation with its packer. The phone and the recorder each have a link of their own. */
@@ -63,6 +66,9 @@ async function startStation(
 
   const phone = new Phone(phoneLink.url);
   await phone.pair(warehouse.logins.packer, await createCheckInCode(warehouse.url, credentials));
+  await waitUntil(`the phone shows Desk ${index} as online`, () =>
+    Boolean(selectWorkstation(phone.state)?.online),
+  );
   const packer = new Packer(phone, new Random(`${seed}:packer:${index}`), {
     codePrefix: `DESK${index}`,
     meanIntervalMs: index === 0 ? CHROMIUM_SCAN_INTERVAL_MS : FAKE_SCAN_INTERVAL_MS,

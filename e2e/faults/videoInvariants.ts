@@ -12,6 +12,9 @@ import type { ApiUser } from '../../dev/stack/Warehouse';
 import type { ExpectedScan } from './Packer';
 import { joinScans, type StationResult } from './scanInvariants';
 
+/** The recorder marks a clip as partial if it misses more than this. */
+const MAX_GAP_SEC = 1.5;
+
 function computeSha256(content: Buffer): string {
   return createHash('sha256').update(content).digest('hex');
 }
@@ -49,7 +52,7 @@ export async function checkVideoFiles(
     const decodingError = await findDecodingError(data, path.join(directory, `${id}.mp4`));
     if (decodingError) violations.push(`${code} doesn't decode: ${decodingError}`);
     const packingSec = (expected.endedAt - expected.scannedAt) / 1000;
-    if (!isPartial && video.durationSec < packingSec) {
+    if (!isPartial && video.durationSec < packingSec - MAX_GAP_SEC) {
       violations.push(`${code} lasts ${video.durationSec} s, but packing took ${packingSec} s`);
     }
   }
@@ -65,8 +68,8 @@ async function findDecodingError(content: Buffer, videoPath: string): Promise<st
     '-xerror',
     '-i',
     videoPath,
-    '-r',
-    '15',
+    '-vf',
+    'fps=15',
     '-f',
     'null',
     '-',
