@@ -18,11 +18,12 @@ class Inbox:
         return cls(Path(output_directory))
 
     async def handle_DATA(self, _server: object, _session: object, envelope: Envelope) -> str:  # noqa: N802
-        message = message_from_bytes(envelope.original_content, policy=policy.default)
+        message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
         directory = self.output_directory / quote(message["To"], safe="@")
         directory.mkdir(parents=True, exist_ok=True)
         path = directory / f"{len(list(directory.iterdir())) + 1}.html"
-        path.write_text(message.get_body(["html"]).get_content(), encoding="utf-8")
+        bodies = {part.get_content_type(): part for part in message.walk()}
+        path.write_text(bodies["text/html"].get_content(), encoding="utf-8")
         print(f"To: {message['To']}\nSubject: {message['Subject']}\nSaved as {path}\n")
-        print(message.get_body(["plain"]).get_content())
+        print(bodies["text/plain"].get_content())
         return "250 OK"
