@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,11 +27,14 @@ export function SignInForm(): ReactElement {
   const router = useRouter();
   const isOnline = useAppSelector(selectIsNetworkConnected);
   const wasSignedOut = useAppSelector(selectSignOutReason) === 'unauthorized';
-  const { control, handleSubmit, setError, setFocus, getValues, formState } = useForm<
+  const { control, handleSubmit, setError, clearErrors, setFocus, getValues, formState } = useForm<
     Schemas['LoginRequest']
   >({ defaultValues: { email: '', password: '' } });
   const { errors, isSubmitting, isSubmitted } = formState;
   const canSubmit = isOnline && !isSubmitting;
+
+  // Errors are stored as translated text, and this screen has a language picker.
+  useEffect(() => clearErrors(), [clearErrors, i18n.language]);
 
   const submit = handleSubmit(async ({ email, password }) => {
     try {

@@ -132,6 +132,17 @@ describe('SignInScreen', () => {
     expect(server.user.language).toBe('vi');
   });
 
+  it('leaves no error in the previous language after a language change', async () => {
+    await renderSignIn();
+    await submitCredentials('linh@example.com', 'wrong');
+    expect(screen.getByText('Wrong email or password.')).toBeOnTheScreen();
+
+    await press('Language: English');
+    await press('ไทย', 'radio');
+
+    expect(screen.queryByText('Wrong email or password.')).toBeNull();
+  });
+
   it('explains a sign-out by the server', async () => {
     const server = new FakeServer();
     server.http.onGet('/session').reply(401, { code: 'unauthorized', message: 'token is revoked' });
