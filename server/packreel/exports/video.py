@@ -21,8 +21,6 @@ MARKETPLACE_MAX_WIDTH = 1280
 MARKETPLACE_FRAME_RATE = 15
 # At most 61 s worth of bits, or 26.7 MB, however noisy the picture is.
 MARKETPLACE_RATE_OPTIONS = ("-maxrate", "3500k", "-bufsize", "3500k")
-# How far before its offset the search for a frame starts. Frames are never further apart.
-FRAME_LOOKBACK_SEC = 3
 
 
 def write_video_export(
@@ -64,7 +62,9 @@ def build_label_filter(width: int) -> str:
 def build_labeled_arguments(video: VideoRow) -> list[str]:
     return [
         *(*MP4_INPUT, str(storage.get_video_path(video))),
-        *("-vf", build_label_filter(video.width), "-fps_mode", "vfr"),
+        *("-vf", build_label_filter(video.width)),
+        # A camera's frames come at irregular times. Each one is kept, at its own time.
+        *("-fps_mode", "passthrough", "-enc_time_base", "1:90000"),
         *H264_OPTIONS,
         *MP4_OPTIONS,
     ]
@@ -90,13 +90,12 @@ def build_marketplace_arguments(
 def build_frame_arguments(video: VideoRow, offset_sec: float) -> list[str]:
     """Select the last frame at or before `offset_sec`, which is the one that a player shows.
 
-    Seeking to `offset_sec` would give the next frame, and none at the end of the video. So each
-    frame up to the offset overwrites the output.
+    An exact seek would give the next frame, and none at the end of the video. So each frame from
+    the previous key frame up to the offset overwrites the output.
     """
-    start_sec = max(offset_sec - FRAME_LOOKBACK_SEC, 0)
-    selection = f"select='eq(n,0)+lte(t,{offset_sec - start_sec + 0.0005:.4f})'"
+    selection = "trim=end=0.001,setpts=N/TB"
     return [
-        *("-ss", f"{start_sec:.3f}", "-noaccurate_seek", "-t", str(FRAME_LOOKBACK_SEC + 1)),
+        *("-ss", f"{offset_sec:.3f}", "-noaccurate_seek"),
         *(*MP4_INPUT, str(storage.get_video_path(video))),
         *("-vf", f"{selection},{build_label_filter(video.width)}"),
         *("-fps_mode", "passthrough", "-update", "1", "-q:v", "2"),

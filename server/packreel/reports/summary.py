@@ -7,7 +7,7 @@ that occur together. Adding those up here is several times faster than a groupin
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from datetime import UTC, datetime, timedelta
-from itertools import chain, zip_longest
+from itertools import chain, repeat
 from statistics import median
 from typing import Any, NamedTuple
 from uuid import UUID
@@ -19,7 +19,7 @@ from sqlalchemy.types import NullType
 
 from packreel.accounts.calendar import get_account_time_zone, get_day_start, get_today
 from packreel.accounts.models import UserRow
-from packreel.database import execute_statement, match_any
+from packreel.database import db, execute_statement, match_any
 from packreel.reports.schemas import (
     Summary,
     SummaryBucket,
@@ -124,7 +124,7 @@ def fetch_rows(account_id: UUID, boundaries: list[datetime]) -> Sequence[GroupRo
         .group_by(bucket_number, ScanRow.workstation_id, ScanRow.user_id)
     )
     execute_statement(PREFER_HASH_AGGREGATE)
-    rows = execute_statement(statement).all()
+    rows: Sequence[Sequence[Any]] = execute_statement(statement).all()
     return [
         GroupRow(number, workstation_id, user_id, durations or [], counts)
         for number, workstation_id, user_id, durations, *counts in rows
@@ -140,7 +140,8 @@ def group_rows(rows: Iterable[GroupRow], column_name: str) -> dict[Any, list[Gro
 
 def sum_counts(rows: Sequence[GroupRow]) -> dict[str, Any]:
     columns = zip(*(row.counts for row in rows), strict=True)
-    return dict(zip_longest(COUNT_NAMES, map(sum, columns), fillvalue=0))
+    totals = map(sum, columns) if rows else repeat(0)
+    return dict(zip(COUNT_NAMES, totals, strict=False))
 
 
 def compute_figures(rows: Sequence[GroupRow]) -> dict[str, Any]:
@@ -151,7 +152,7 @@ def compute_figures(rows: Sequence[GroupRow]) -> dict[str, Any]:
 def build_groups(
     rows: Sequence[GroupRow], id_column: str, select_names: Select[str, str]
 ) -> list[SummaryGroup]:
-    names = dict(execute_statement(select_names).all())
+    names = dict(db.session.execute(select_names).all())
     groups = [
         SummaryGroup(id=group_id, name=names.get(group_id), **compute_figures(members))
         for group_id, members in group_rows(rows, id_column).items()

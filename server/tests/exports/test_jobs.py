@@ -30,6 +30,15 @@ def kill_worker_during(app, monkeypatch):
     return kill_worker_during
 
 
+def test_encoder_reports_its_share_of_the_video(record_video, post_export, monkeypatch):
+    fractions = []
+    monkeypatch.setattr(runner, "report_progress", lambda _export, value: fractions.append(value))
+
+    post_export(record_video())
+
+    assert fractions[-1] == pytest.approx(1, abs=0.1)
+
+
 def test_repeated_request_returns_the_same_export(record_video, post_export):
     scan = record_video()
 

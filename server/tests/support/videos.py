@@ -23,8 +23,8 @@ def run_on_content(content, build_command):
 
 
 def probe_content(content):
-    """Return the codec, size and duration that ffprobe finds."""
-    entries = "stream=codec_name,width,height,duration"
+    """Return the codec, size, duration and frame count that ffprobe finds."""
+    entries = "stream=codec_name,width,height,duration,nb_frames"
     output = run_on_content(
         content, lambda path: ["ffprobe", "-show_entries", entries, "-of", "json", path]
     )

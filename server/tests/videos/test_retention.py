@@ -206,6 +206,19 @@ def test_deleted_video_cannot_be_held_or_shared(supervisor, scan, advance_days, 
     assert [response.json["code"] for response in responses] == ["video_unavailable"] * 2
 
 
+def test_copy_of_a_deleted_video_is_not_served(
+    supervisor, anonymous_http, scan, advance_days, clean_up
+):
+    advance_days(31)
+    request = {"scanId": scan["id"], "kind": "frame", "language": "en"}
+    export_id = supervisor.http.post("/exports/video", json=request).json["id"]
+    download = supervisor.http.get(f"/exports/{export_id}").json["download"]
+
+    clean_up()
+
+    assert anonymous_http.get(download["url"]).status_code == 404
+
+
 def test_files_that_an_interrupted_run_left_are_removed_by_the_next(
     scan, advance_days, clean_up, settings, monkeypatch
 ):
