@@ -41,7 +41,7 @@ export function ScanVideo(props: ScanVideoProps): ReactElement {
     <div>
       <p className={styles.captionTitle}>
         {commandType} · {formatDayTime(scan.createdAt)}
-        {scan.video?.hold && (
+        {scan.video?.hold && !isCompared && (
           <Badge tone="neutral" icon={Lock}>
             {t('claims:hold.active')}
           </Badge>
