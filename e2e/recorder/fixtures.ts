@@ -11,7 +11,7 @@ import { UnmanagedBrowser } from './UnmanagedBrowser';
 /** Small, so that encoding keeps up on a slow machine. */
 export const COUNTER_FORMAT = { width: 320, height: 180, frameCount: 1024 };
 
-export interface CounterRecorder {
+interface CounterRecorder {
   browser: UnmanagedBrowser;
   page: Page;
   /** A packer who is checked in at the workstation. */

@@ -10,7 +10,7 @@ const BIT_COUNT = 10;
 const HEIGHT_DIVISOR = 8;
 const WHITE_THRESHOLD = 128;
 
-export interface CounterFormat {
+interface CounterFormat {
   width: number;
   height: number;
   /** The counter wraps to 0 after this many frames. At most 1024. */

@@ -8,7 +8,7 @@ import type { writeVideo } from './clips/writeVideo';
 /** Frames that the camera may queue while the capture worker is busy. */
 const FRAME_QUEUE_SIZE = 30;
 
-export interface Workers {
+interface Workers {
   capture: Remote<CaptureEngine>;
   runSession: RunSession;
   writeVideo: typeof writeVideo;

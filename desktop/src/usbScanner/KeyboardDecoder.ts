@@ -39,7 +39,7 @@ const US_LAYOUT: Record<string, string> = {
   Space: '  ',
 };
 
-export type KeyPress = Pick<
+type KeyPress = Pick<
   KeyboardEvent,
   'code' | 'shiftKey' | 'ctrlKey' | 'altKey' | 'metaKey' | 'repeat' | 'timeStamp'
 >;

@@ -24,7 +24,7 @@ export interface CameraSettings {
   quality: Quality;
 }
 
-export interface CameraState {
+interface CameraState {
   /** Set while frames are being encoded. */
   stream: MediaStream | null;
   /** Stays set through the attempts to reopen, until one of them encodes a frame. */

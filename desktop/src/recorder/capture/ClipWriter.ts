@@ -2,7 +2,7 @@ import { writeBytes } from '../clips/clipFiles';
 import { encodeRecord } from '../clips/packetLog';
 import type { BufferedPacket } from './PacketBuffer';
 
-export interface ClipWriterListener {
+interface ClipWriterListener {
   onFirstWrite(): void;
   /** Called when the camera has restarted, so that no further packet fits the clip. */
   onSessionChange(): void;

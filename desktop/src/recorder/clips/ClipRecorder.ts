@@ -24,7 +24,7 @@ const MAX_FINALIZE_DELAY_MS = 30_000;
 /** After a crash, a clip keeps everything that reached its log. */
 const CRASH_END: ClipEnd = { at: Infinity, interruption: 'recorder_error' };
 
-export interface ClipRecorderOptions {
+interface ClipRecorderOptions {
   index: ClipIndex;
   capture: {
     openClip(eventId: string, scannedAt: number): Promise<void>;

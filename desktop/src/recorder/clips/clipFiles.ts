@@ -1,7 +1,7 @@
 const DIRECTORY_NAME = 'clips';
 
 /** `log` is the packet log of an unfinished clip; `mp4` is the saved video. */
-export type ClipFileType = 'log' | 'mp4';
+type ClipFileType = 'log' | 'mp4';
 
 async function getClipDirectory(): Promise<FileSystemDirectoryHandle> {
   const root = await navigator.storage.getDirectory();

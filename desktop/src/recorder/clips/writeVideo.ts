@@ -16,7 +16,7 @@ import { readEntryData, readLogEntries, type LogEntry, type LogFile } from './pa
 
 const HASH_BLOCK_SIZE = 1024 * 1024;
 
-export interface WrittenVideo {
+interface WrittenVideo {
   durationMs: number;
   hasGap: boolean;
   sha256: string;

@@ -1,3 +1,7 @@
+dialog:has(.sheet) {
+  width: 1060px;
+}
+
 .hint {
   color: var(--color-text-secondary);
   font: var(--font-secondary);
@@ -7,7 +11,7 @@
 .sheet {
   display: grid;
   grid-template-columns: repeat(2, minmax(0, 1fr));
-  gap: var(--space-xl) 56px;
+  gap: var(--space-xl) var(--space-xxxl);
   padding: var(--space-xl) var(--space-xxl);
   border-radius: var(--radius-control);
   background: white;
@@ -16,9 +20,10 @@
   text-align: center;
 }
 
+/* Unscaled on screen, where a scanner can read them too. */
 .sheet img {
-  width: 100%;
-  height: 44px;
+  max-width: 100%;
+  image-rendering: pixelated;
 }
 
 .printout {
@@ -44,6 +49,7 @@
   }
 
   .sheet img {
+    width: 100%;
     height: 20mm;
   }
 }

@@ -21,7 +21,7 @@ export function CommandBarcodesDialog({ onClose }: { onClose: () => void }): Rea
     </Button>
   );
   return (
-    <Dialog title={t('barcodes.title')} isWide onClose={onClose} actions={printButton}>
+    <Dialog title={t('barcodes.title')} onClose={onClose} actions={printButton}>
       <p className={styles.hint}>{t('barcodes.hint')}</p>
       <BarcodeSheet />
       {createPortal(
@@ -57,7 +57,7 @@ function BarcodeSheet(): ReactElement {
 function Barcode({ text }: { text: string }): ReactElement {
   const imageRef = useRef<HTMLImageElement>(null);
   useEffect(() => {
-    const options = { format: 'CODE128', width: 4, height: 160, margin: 0, displayValue: false };
+    const options = { format: 'CODE128', width: 2, height: 44, margin: 0, displayValue: false };
     JsBarcode(imageRef.current, text, options);
   }, [text]);
   return <img ref={imageRef} alt={text} />;

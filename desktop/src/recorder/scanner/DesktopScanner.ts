@@ -15,7 +15,7 @@ const VERDICT_TIMEOUT_MS = 2000;
 
 export type ScanRefusal = CodeRejection | 'not_recording';
 
-export interface DesktopScannerOptions {
+interface DesktopScannerOptions {
   recorder: Pick<ClipRecorder, 'record' | 'stopOpenClip' | 'extendOpenClip'>;
   index: ClipIndex;
   clock: Pick<ServerClock, 'toServerTime'>;

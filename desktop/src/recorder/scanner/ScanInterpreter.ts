@@ -5,7 +5,7 @@ import { parseCommandBarcode, type BarcodeCommand } from './commandBarcodes';
 
 const REPEAT_WINDOW_MS = 1500;
 
-export type ScanAction =
+type ScanAction =
   | { type: 'record'; code: string }
   | { type: 'command'; command: BarcodeCommand }
   | { type: 'reject'; reason: CodeRejection }

@@ -6,7 +6,7 @@ const MAX_RETRY_DELAY_MS = 10_000;
 /** A code that a phone has just read must stay valid until its request arrives. */
 const RENEWAL_MARGIN_MS = 15_000;
 
-export interface DisplayedCode {
+interface DisplayedCode {
   code: string;
   /** Server time. */
   renewsAt: number;

@@ -12,7 +12,7 @@ const MAX_BLOCKING_FAILURE_COUNT = 3;
 /** The size limit of `RecorderState.openEventIds`. */
 const MAX_OPEN_EVENT_COUNT = 10_000;
 
-export interface ReporterOptions {
+interface ReporterOptions {
   index: ClipIndex;
   api: Pick<RecorderApi, 'registerScan' | 'reportStatus'>;
   isConnected: Observable<boolean>;

@@ -9,7 +9,7 @@ import { getRejectionCode, type RecorderApi } from './recorderApi';
 
 const MAX_RETRY_DELAY_MS = 30_000;
 
-export interface UploaderOptions {
+interface UploaderOptions {
   index: ClipIndex;
   api: Pick<RecorderApi, 'uploadVideo'>;
   isConnected: Observable<boolean>;
