@@ -26,9 +26,9 @@ test('an empty account gets a workstation and an invited packer who signs in', a
   openDesktop,
 }) => {
   const { page: supervisorPhone } = await openPhone({ user: warehouse.supervisor });
-  await expect(supervisorPhone.getByText(`${server.url}/desktop/`)).toBeVisible();
+  await expect(supervisorPhone.getByText(server.url)).toBeVisible();
 
-  const { page: desktop } = await openDesktop();
+  const { page: desktop } = await openDesktop({ route: server.url });
   await submitSupervisorSignIn(desktop, warehouse.logins.supervisor);
   await desktop.getByLabel('Workstation name').fill('Packing desk 1');
   await desktop.getByRole('button', { name: 'Finish set-up' }).click();

@@ -13,3 +13,5 @@ keepalive = 75
 # WebSockets never finish by themselves, so a longer wait would only delay a restart.
 graceful_timeout = 3
 logconfig_dict = LOGGING_CONFIG
+# Unused, and it needs a writable home directory, which a service user may lack.
+control_socket_disable = True

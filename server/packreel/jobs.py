@@ -72,7 +72,11 @@ def init_celery(app: Flask, settings: Settings) -> None:
     celery = Celery(app.name, task_cls=FlaskTask)
     celery.conf.update(
         broker_url=settings.redis_url,
-        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:celery:"},
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_key_prefix}:celery:",
+            # While Redis is down, a request that enqueues would otherwise wait 6 s.
+            "max_retries": 0,
+        },
         broker_connection_max_retries=None,
         task_default_queue=DEFAULT_QUEUE,
         task_ignore_result=True,

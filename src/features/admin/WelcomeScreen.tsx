@@ -17,7 +17,10 @@ export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation(['admin', 'shell']);
   const router = useRouter();
   return (
-    <Screen title={t('welcome.title')}>
+    <Screen>
+      <Text variant="title" role="heading">
+        {t('welcome.title')}
+      </Text>
       <Text color="textSecondary">{t('setup.introduction')}</Text>
       <SetupSteps />
       <Section title={t('welcome.meanwhile')}>

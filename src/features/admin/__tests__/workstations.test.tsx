@@ -27,7 +27,7 @@ describe('an empty account', () => {
     await press('Copy');
 
     expect(screen.getByText('Set up your first workstation')).toBeOnTheScreen();
-    expect(services.clipboard.text).toBe(`${services.apiUrl}/desktop/`);
+    expect(services.clipboard.text).toBe(services.apiUrl);
   });
 
   it('opens Check-in as soon as the first workstation exists', async () => {

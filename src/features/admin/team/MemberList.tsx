@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
@@ -13,7 +12,6 @@ import { useAppSelector } from '@/store/hooks';
 import { Badge } from '@/ui/Badge';
 import { CardSegment } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
-import { IconTile } from '@/ui/IconTile';
 import { Row } from '@/ui/Row';
 import { SearchField } from '@/ui/SearchField';
 import { spacing } from '@/ui/tokens';
@@ -81,7 +79,6 @@ function MemberRow({ member }: { member: Member }): ReactElement {
   const isSelf = useAppSelector(selectUserId) === member.id;
   return (
     <Row
-      leading={<IconTile icon={member.isActive ? UserRound : UserRoundX} />}
       title={isSelf ? t('team.you', { name: member.displayName }) : member.displayName}
       subtitle={member.email}
       onPress={() => router.push(`/admin/team/${member.id}`)}

@@ -13,16 +13,15 @@ import { createThemedStyles } from '@/ui/theme';
 import { useToast } from '@/ui/Toast';
 import { radius, spacing } from '@/ui/tokens';
 
-/** Explains how a PC becomes a workstation, with the address to open on it. */
+/** Explains how a PC becomes a workstation. The server's own address opens the recorder. */
 export function SetupSteps(): ReactElement {
   const { t } = useTranslation('admin');
   const styles = useStyles();
   const { apiUrl, clipboard, sharing } = useServices();
   const showToast = useToast();
-  const desktopUrl = `${apiUrl}/desktop/`;
 
   async function copyAddress(): Promise<void> {
-    await clipboard.copyText(desktopUrl);
+    await clipboard.copyText(apiUrl);
     showToast({ message: t('copied') });
   }
 
@@ -31,7 +30,7 @@ export function SetupSteps(): ReactElement {
       <Step number={1}>{t('setup.openAddress')}</Step>
       <View style={styles.address}>
         <Text variant="rowTitle" selectable>
-          {desktopUrl}
+          {apiUrl}
         </Text>
       </View>
       <ButtonRow>
@@ -40,7 +39,7 @@ export function SetupSteps(): ReactElement {
           variant="secondary"
           icon={Share2}
           label={t('setup.share')}
-          onPress={() => sharing.shareLink(desktopUrl)}
+          onPress={() => sharing.shareLink(apiUrl)}
         />
       </ButtonRow>
       <Step number={2}>{t('setup.signIn')}</Step>
