@@ -5,6 +5,11 @@ import type { SocketClient } from '@/api/socketClient';
 import type { RecorderProtocol } from '@/api/socketProtocol';
 import type { ScanEvent, Schemas } from '@/api/types';
 
+/**
+ * The server handles a socket's reports one at a time, and a disconnect fails them at once. A
+ * short timeout would only add repeats to the queue of a server that is already slow.
+ */
+const REPORT_TIMEOUT_MS = 60_000;
 /** An upload may take any time, as long as it makes progress. */
 const UPLOAD_IDLE_TIMEOUT_MS = 60_000;
 
@@ -34,7 +39,7 @@ export interface RecorderApi {
 export function createRecorderApi(socket: RecorderSocket, http: AxiosInstance): RecorderApi {
   return {
     registerScan: (request) => socket.request('scan', request),
-    reportStatus: (report) => socket.request('status', report),
+    reportStatus: (report) => socket.request('status', report, REPORT_TIMEOUT_MS),
     createCheckInCode: async () =>
       (await http.post<Schemas['CheckInCode']>('/check-in-codes')).data,
 
