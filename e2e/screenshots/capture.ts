@@ -43,7 +43,10 @@ async function saveScreenshot(page: Page, name: string, variant: string): Promis
   await page.screenshot({ path: path.join(ARTIFACTS_DIRECTORY, filePath), animations: 'disabled' });
 }
 
-/** Ends in English, in which the scenes locate their controls. */
+/**
+ * Ends in English, in which the scenes locate their controls. Text that was translated before the
+ * call, such as a toast or a field error, stays in English.
+ */
 async function captureLanguages(page: Page, name: string, languages: string[]): Promise<void> {
   for (const language of languages) {
     await setLanguage(page, language);
