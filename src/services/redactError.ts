@@ -1,11 +1,17 @@
-/** A word of five or more characters with a digit or an @: a code, token, URL or email address. */
-const SENSITIVE_WORD = /(?=\S*[\d@])\S{5,}/g;
+const STACK_FRAME = /^\s+at /;
 
-/** Returns a copy of `error` that is safe to send to a third party, with the same stack frames. */
+/**
+ * Returns a copy of `error` with only its name and stack frames, which are safe to send to a third
+ * party. The message is dropped, because no pattern tells a scanned code from an ordinary word.
+ */
 export function redactError(error: unknown): Error {
-  const original = error instanceof Error ? error : new Error(String(error));
-  const redacted = new Error(original.message.replace(SENSITIVE_WORD, '[redacted]'));
-  redacted.name = original.name;
-  redacted.stack = original.stack?.replace(original.message, () => redacted.message);
+  const redacted = new Error('Non-Error value thrown');
+  if (!(error instanceof Error)) return redacted;
+
+  const lines = (error.stack ?? '').replace(error.message, '').split('\n');
+  redacted.name = error.name;
+  // Crashlytics titles a report by its message.
+  redacted.message = error.name;
+  redacted.stack = [error.name, ...lines.filter((line) => STACK_FRAME.test(line))].join('\n');
   return redacted;
 }

@@ -43,7 +43,7 @@ it('records the user id, and clears it on sign-out', () => {
 it('redacts a caught error', () => {
   createCrashReporter().recordError(new Error('no user linh@example.com'));
 
-  expect(firebase.recordError.mock.lastCall[1].message).toBe('no user [redacted]');
+  expect(firebase.recordError.mock.lastCall[1].message).toBe('Error');
 });
 
 it('redacts an uncaught error', () => {
@@ -51,5 +51,5 @@ it('redacts an uncaught error', () => {
 
   ErrorUtils.getGlobalHandler()(new Error('bad code 862000000001'), true);
 
-  expect(firebaseHandler).toHaveBeenCalledWith(new Error('bad code [redacted]'), true);
+  expect(firebaseHandler).toHaveBeenCalledWith(new Error('Error'), true);
 });
