@@ -15,6 +15,12 @@ const ACCENT_COLOR = '#FFD23F';
 const BACKGROUND_COLORS = { light: '#E9ECE7', dark: '#141715' };
 
 const isDevelopment = process.env.APP_VARIANT === 'development';
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+
+// Expo sets this mode for a release bundle, which would otherwise build and then fail at launch.
+if (process.env.NODE_ENV === 'production' && !apiUrl.startsWith('https://')) {
+  throw new Error(`a release build needs an HTTPS origin in EXPO_PUBLIC_API_URL, got "${apiUrl}"`);
+}
 
 function readPermissionPrompts(language: string): Record<string, string> {
   const filePath = path.join(LOCALES_DIRECTORY, language, 'permissions.json');

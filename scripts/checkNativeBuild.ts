@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { checkBundles } from './nativeBuild/checkBundles';
+import { checkApiUrlIsRequired, checkBundles } from './nativeBuild/checkBundles';
 import { checkDefaultProjects, checkFirebaseProjects } from './nativeBuild/checkProjects';
 
 async function main(): Promise<void> {
@@ -11,6 +11,7 @@ async function main(): Promise<void> {
   try {
     await checkDefaultProjects(path.join(workDirectory, 'default'));
     await checkFirebaseProjects(path.join(workDirectory, 'firebase'));
+    await checkApiUrlIsRequired(path.join(workDirectory, 'unconfigured'));
     await checkBundles(path.join(workDirectory, 'bundles'));
   } finally {
     await rm(workDirectory, { recursive: true });

@@ -38,6 +38,14 @@ export async function exportBundles(outputDirectory: string): Promise<Bundle[]> 
   });
 }
 
+/** Checks that a production bundle can't be built without the server's address. */
+export async function checkApiUrlIsRequired(outputDirectory: string): Promise<void> {
+  await assert.rejects(
+    runExpo(PROJECT_ROOT, ['export', '--output-dir', outputDirectory], ''),
+    /EXPO_PUBLIC_API_URL/,
+  );
+}
+
 /** Checks the production bundles' size, and that they hold no development code. */
 export async function checkBundles(outputDirectory: string): Promise<void> {
   for (const { platform, sizeMb, sources } of await exportBundles(outputDirectory)) {
