@@ -140,8 +140,8 @@ export class FakeServer {
           ? [200, { token: `token-${this.user.id}`, user: this.user }]
           : [401, { code: 'invalid_credentials', message: 'email or password is wrong' }],
       );
-    http.onPost('/auth/logout').reply(() => {
-      this.pairing = null;
+    http.onPost('/auth/logout').reply(({ data }) => {
+      if (JSON.parse(data).deviceId) this.pairing = null;
       return [204];
     });
     http.onGet('/session').reply(() => {

@@ -1,11 +1,14 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
 import { baseApi } from '@/api/baseApi';
 import { isRetryableError } from '@/api/errors';
 import { formatBearerHeader } from '@/api/httpClient';
 import type { Schemas } from '@/api/types';
+import { stateRestored } from '@/store/actions';
 import type { ListenerSetup } from '@/store/types';
 
-import { signedIn, signedOut } from './actions';
-import { accountReceived, selectDeviceId, selectToken, userReceived } from './authSlice';
+import { signedOut } from './actions';
+import { accountReceived, selectDeviceId, selectIsSignedIn, userReceived } from './authSlice';
 
 const LOGOUT_RETRY_DELAY_MS = 5000;
 
@@ -14,7 +17,9 @@ export const startAuthListeners: ListenerSetup = (context) => {
 
   /** Resolves to false if the request is worth repeating. */
   function tryLogout(token: string): Promise<boolean> {
-    const request: Schemas['LogoutRequest'] = { deviceId: selectDeviceId(getState()) };
+    // After a new sign-in, the device id would end the new pairing too.
+    const deviceId = selectIsSignedIn(getState()) ? undefined : selectDeviceId(getState());
+    const request: Schemas['LogoutRequest'] = { deviceId };
     return http
       .post('/auth/logout', request, { headers: { Authorization: formatBearerHeader(token) } })
       .then(
@@ -25,22 +30,18 @@ export const startAuthListeners: ListenerSetup = (context) => {
 
   startListening({
     actionCreator: signedOut,
-    effect: async () => {
-      dispatch(baseApi.util.resetApiState());
-      await services.tokenStorage.deleteToken();
-    },
+    effect: () => void dispatch(baseApi.util.resetApiState()),
   });
 
+  // A token stays stored until the server has revoked it, so a restart resumes the sign-out.
   startListening({
-    actionCreator: signedOut,
-    effect: async ({ payload: { reason } }, listener) => {
-      const token = selectToken(listener.getOriginalState());
-      if (reason !== 'requested' || !token) return;
-      while (!(await tryLogout(token))) {
-        // After a new sign-in, a late logout would end the new pairing of this device.
-        await listener.condition(signedIn.match, LOGOUT_RETRY_DELAY_MS);
-        if (selectToken(getState())) return;
-      }
+    matcher: isAnyOf(signedOut, stateRestored),
+    effect: async (action, listener) => {
+      if (selectIsSignedIn(getState())) return;
+      const isRevoked = signedOut.match(action) && action.payload.reason === 'unauthorized';
+      const token = isRevoked ? null : await services.tokenStorage.getToken();
+      while (token && !(await tryLogout(token))) await listener.delay(LOGOUT_RETRY_DELAY_MS);
+      if (!selectIsSignedIn(getState())) await services.tokenStorage.deleteToken();
     },
   });
 

@@ -4,7 +4,7 @@ import type { TokenStorage } from '../types';
 
 const TOKEN_KEY = 'sessionToken';
 
-// The session renews its token while the phone is locked, and must not move to another device.
+// The token must be usable while the phone is locked, and must not move to another device.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const tokenStorage: TokenStorage = {

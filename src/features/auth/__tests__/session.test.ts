@@ -75,29 +75,62 @@ it('signs out on a 401 without ending the pairing', async () => {
   expect([server.socket.isConnected, server.pairing?.id]).toEqual([false, 'pairing-1']);
 });
 
-it('tells the server about an offline sign-out once it is reachable', async () => {
-  const { store, server } = await startPhone();
-  server.setReachable(false);
-  store.dispatch(signOut());
-  await advanceTime();
+describe('an offline sign-out', () => {
+  async function signOutOffline() {
+    const phone = await startPhone();
+    phone.server.setReachable(false);
+    phone.store.dispatch(signOut());
+    await advanceTime();
+    return phone;
+  }
 
-  server.setReachable(true);
-  await advanceTime(5000);
+  it('reaches the server once it is reachable', async () => {
+    const { server } = await signOutOffline();
 
-  expect(server.http.history.post).toMatchObject([
-    { url: '/auth/logout', headers: { Authorization: 'Bearer token-user-1' } },
-  ]);
-});
+    server.setReachable(true);
+    await advanceTime(5000);
 
-it('drops an unsent sign-out after the next sign-in', async () => {
-  const { store, server } = await startPhone();
-  server.setReachable(false);
-  store.dispatch(signOut());
-  await advanceTime();
+    expect(server.http.history.post).toMatchObject([
+      { url: '/auth/logout', headers: { Authorization: 'Bearer token-user-1' } },
+    ]);
+  });
 
-  server.setReachable(true);
-  await store.dispatch(signIn(CREDENTIALS));
-  await advanceTime(20_000);
+  it('leaves the app signed out after a restart', async () => {
+    const phone = await signOutOffline();
 
-  expect(server.pairing?.id).toBe('pairing-1');
+    const { store } = await phone.restart();
+
+    expect(selectIsSignedIn(store.getState())).toBe(false);
+  });
+
+  it('reaches the server after a restart', async () => {
+    const phone = await signOutOffline();
+    phone.server.setReachable(true);
+
+    const { server } = await phone.restart();
+
+    expect(server.http.history.post).toMatchObject([
+      { url: '/auth/logout', headers: { Authorization: 'Bearer token-user-1' } },
+    ]);
+  });
+
+  it('deletes the token once the server has revoked it', async () => {
+    const { server, services } = await signOutOffline();
+
+    server.setReachable(true);
+    await advanceTime(5000);
+
+    expect(await services.tokenStorage.getToken()).toBeNull();
+  });
+
+  it('leaves the pairing and the token of the next sign-in alone', async () => {
+    const { store, server, services } = await signOutOffline();
+
+    server.setReachable(true);
+    await store.dispatch(signIn(CREDENTIALS));
+    await advanceTime(20_000);
+
+    expect(server.pairing?.id).toBe('pairing-1');
+    expect(await services.tokenStorage.getToken()).toBe('token-user-1');
+  });
 });
