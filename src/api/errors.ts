@@ -37,7 +37,9 @@ export function isApiError(value: unknown): value is ApiError {
 }
 
 export function toApiError(error: unknown): ApiError {
-  if (!isApiError(error)) return { code: 'unknown', message: String(error) };
+  // The errors of native modules have a `code` too.
+  const isOtherError = error instanceof Error && !(error instanceof RequestError);
+  if (isOtherError || !isApiError(error)) return { code: 'unknown', message: String(error) };
   return { code: error.code, message: error.message, details: error.details };
 }
 

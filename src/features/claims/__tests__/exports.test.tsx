@@ -87,7 +87,8 @@ describe('Save video', () => {
 
   it('says what to check when the download fails', async () => {
     const { services } = await renderWithJob(READY);
-    jest.spyOn(services.sharing, 'shareFile').mockRejectedValue(new Error('disk is full'));
+    const error = Object.assign(new Error('disk is full'), { code: 'ERR_UNABLE_TO_DOWNLOAD' });
+    jest.spyOn(services.sharing, 'shareFile').mockRejectedValue(error);
 
     await press('Save video');
 
