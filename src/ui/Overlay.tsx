@@ -15,7 +15,10 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** The modal backdrop that sheets and dialogs share. */
+/**
+ * The modal backdrop that sheets and dialogs share. Never close one together with another that is
+ * inside it: iOS dismisses only the inner one, and the outer one then blocks every touch.
+ */
 export function Overlay({ isVisible, onClose, position, children }: OverlayProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useHoldVideoMutation, useReleaseHoldMutation } from '@/api/endpoints/claimsApi';
+import { useHoldVideoMutation } from '@/api/endpoints/claimsApi';
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { MAX_HOLD_NOTE_LENGTH } from '@/core/claimLimits';
 import type { PlayableScan } from '@/core/videoAvailability';
-import { ActionDialog } from '@/features/shell/ActionDialog';
 import { Button } from '@/ui/Button';
 import { ErrorText } from '@/ui/ErrorText';
 import { Sheet } from '@/ui/Sheet';
@@ -18,29 +17,19 @@ interface HoldSheetProps {
   onClose: () => void;
 }
 
-/** Sets, edits or releases a hold. An unsaved note survives closing the sheet. */
+/** Sets or edits a hold. An unsaved note survives closing the sheet. */
 export function HoldSheet({ scan, isVisible, onClose }: HoldSheetProps): ReactElement {
   const { t, i18n } = useTranslation(['claims', 'common']);
   const [holdVideo, { error, isLoading }] = useHoldVideoMutation();
-  const [releaseHold] = useReleaseHoldMutation();
   const [draftNote, setDraftNote] = useState<string | null>(null);
-  const [isConfirming, setIsConfirming] = useState(false);
   const { hold } = scan.video;
   const note = draftNote ?? hold?.note ?? '';
 
-  function finishEditing(): void {
-    setDraftNote(null);
-    onClose();
-  }
-
   async function saveHold(): Promise<void> {
     const result = await holdVideo({ scan, note });
-    if (!result.error) finishEditing();
-  }
-
-  async function release(): Promise<void> {
-    await releaseHold({ scan }).unwrap();
-    finishEditing();
+    if (result.error) return;
+    setDraftNote(null);
+    onClose();
   }
 
   return (
@@ -62,22 +51,6 @@ export function HoldSheet({ scan, isVisible, onClose }: HoldSheetProps): ReactEl
         isLoading={isLoading}
         onPress={saveHold}
       />
-      {hold && (
-        <Button
-          label={t('hold.release')}
-          variant="destructive"
-          onPress={() => setIsConfirming(true)}
-        />
-      )}
-      {isConfirming && (
-        <ActionDialog
-          title={t('hold.releaseTitle')}
-          message={t('hold.releaseMessage')}
-          confirmLabel={t('hold.release')}
-          action={release}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </Sheet>
   );
 }

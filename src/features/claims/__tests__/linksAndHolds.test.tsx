@@ -148,7 +148,6 @@ describe('a hold', () => {
 
   it('is released after confirmation', async () => {
     await renderOrder({ hold: HOLD });
-    await press(/^On hold/);
 
     await press('Release hold');
     await pressInDialog('Release hold');
