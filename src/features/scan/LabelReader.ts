@@ -66,6 +66,7 @@ export class LabelReader {
     };
 
     if (label?.keys.has(key) && unseenMs < READ_WINDOW_MS) {
+      label.lastSeenAt = now + (barcode.throttleMs ?? 0);
       return this.readLabelCode(label, key, context) ? report('offer') : IGNORE;
     }
     if (sighting.isScanned) return IGNORE;
@@ -133,9 +134,8 @@ export class LabelReader {
     return sighting;
   }
 
-  /** Keeps `label` in view, and tells whether the packer may want to scan the code after all. */
+  /** Records a read of a code on `label`, and tells whether the packer may want to scan it. */
   private readLabelCode(label: Label, key: string, { now, commandType }: ReadContext): boolean {
-    label.lastSeenAt = now;
     if (key !== label.acceptedKey) {
       const durationMs = trackInterveningKey(label, key, now);
       return durationMs >= READ_WINDOW_MS && label.interveningKeys.size === 1;

@@ -7,7 +7,7 @@ import { LabelReader } from '../LabelReader';
 const TRACKING_CODE = 'SPXVN048213577301';
 const EAN_13 = '4006381333931';
 
-type Read = [time: number, text: string];
+type Read = [time: number, text: string, throttleMs?: number];
 
 /** Returns a read every 200 ms in `[start, end)`, cycling through `texts`. */
 function createReads(start: number, end: number, ...texts: string[]): Read[] {
@@ -26,8 +26,8 @@ function runReads(
     commandType = 'new_packing' as CommandType,
   } = {},
 ): string[] {
-  return reads.flatMap(([now, text]) => {
-    const barcode = { text, isEan13: /^\d{13}$/.test(text) };
+  return reads.flatMap(([now, text, throttleMs]) => {
+    const barcode = { text, isEan13: /^\d{13}$/.test(text), throttleMs };
     const decision = reader.read(barcode, { now, commandType, openScanCode });
     return decision.type === 'ignore' ? [] : [`${now} ${decision.type} ${decision.code}`];
   });
@@ -47,6 +47,18 @@ describe('one label is one scan', () => {
     const reads = createReads(0, 10_000, '862000000001', '2701118KQ4M7XA');
 
     expect(runReads(reads)).toEqual(['0 accept 862000000001']);
+  });
+
+  it("ignores a label's second code between two throttled reads of its first", () => {
+    const reads: Read[] = [
+      [0, 'A1', 500],
+      [660, 'A1', 500],
+      [1320, 'A1', 500],
+      [1900, 'B2'],
+      [1980, 'A1', 500],
+    ];
+
+    expect(runReads(reads)).toEqual(['0 accept A1']);
   });
 
   it('scans a code again after it was out of view for 2 s', () => {

@@ -9,6 +9,10 @@ describe('toBarcode', () => {
     expect(toBarcode(result)).toEqual({ text: '0036000291452', isEan13: true });
   });
 
+  it('marks a result without a position as throttled', () => {
+    expect(toBarcode({ type: 'code39', data: 'SPX1', cornerPoints: [] }).throttleMs).toBe(500);
+  });
+
   it('does not pad a 12-digit Code 128', () => {
     expect(toBarcode({ type: 'code128', data: '862000000001' }).text).toBe('862000000001');
   });
