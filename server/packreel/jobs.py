@@ -76,6 +76,8 @@ def init_celery(app: Flask, settings: Settings) -> None:
             "global_keyprefix": f"{settings.redis_key_prefix}:celery:",
             # While Redis is down, a request that enqueues would otherwise wait 6 s.
             "max_retries": 0,
+            # With it, kombu crashes a worker that loses Redis while it holds a prefetched task.
+            "ack_emulation": False,
         },
         broker_connection_max_retries=None,
         task_default_queue=DEFAULT_QUEUE,

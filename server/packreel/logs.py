@@ -39,6 +39,9 @@ LOGGING_CONFIG = {
     "root": {"handlers": ["stderr"], "level": "WARNING"},
     "loggers": {
         "packreel": {"level": os.environ.get("LOG_LEVEL", "INFO").upper()},
+        # Unless their level is set, these libraries add a plain-text handler of their own.
+        "engineio.server": {"level": "WARNING"},
+        "socketio.server": {"level": "WARNING"},
         "gunicorn.error": {"propagate": True},
         # Its lines hold whole URIs. `packreel.api.request_log` replaces it.
         "gunicorn.access": {"level": "WARNING"},
