@@ -41,19 +41,22 @@ export class Packer {
   async scanUntilAborted(signal: AbortSignal): Promise<void> {
     const { meanIntervalMs } = this.options;
     while (!signal.aborted) {
-      await this.waitForPhone();
+      await this.waitForPhone(signal);
       this.scanLabel(this.drawLabel());
       await delay(this.random.drawInteger(meanIntervalMs / 2, (meanIntervalMs * 3) / 2));
-      if (this.random.drawBoolean(STOP_PERCENT)) await this.stopRecording();
+      if (this.random.drawBoolean(STOP_PERCENT)) await this.stopRecording(signal);
     }
-    await this.stopRecording();
+    await this.stopRecording(signal);
   }
 
-  private waitForPhone(): Promise<void> {
-    return waitUntil(`the phone of ${this.options.codePrefix} can take a scan`, () => {
+  /** Has no timeout of its own: the wait for recovery reports a backlog that never clears. */
+  private waitForPhone(signal: AbortSignal): Promise<void> {
+    const isReady = (): boolean => {
       const maxBacklogCount = this.isInOutage ? MAX_OUTAGE_BACKLOG_COUNT : MAX_BACKLOG_COUNT;
-      return this.phone.isRunning && this.phone.countBacklog() < maxBacklogCount;
-    });
+      const hasCapacity = this.phone.countBacklog() < maxBacklogCount;
+      return this.phone.isRunning && (hasCapacity || signal.aborted);
+    };
+    return waitUntil('the phone can take a scan', isReady, Infinity);
   }
 
   private scanLabel(label: Label): void {
@@ -63,8 +66,8 @@ export class Packer {
     this.scans.push({ ...label, eventId, scannedAt, endedAt: Infinity });
   }
 
-  private async stopRecording(): Promise<void> {
-    await this.waitForPhone();
+  private async stopRecording(signal: AbortSignal): Promise<void> {
+    await this.waitForPhone(signal);
     this.endLastScan();
     this.phone.stopRecording();
   }

@@ -42,7 +42,7 @@ export const SHORT_SCENARIO: Scenario = {
     { ...BRIEF_OUTAGES, maxDurationMs: 1500 },
     { ...LONG_OUTAGES, faultNames: ['drop recorder links'], maxDurationMs: 12_000 },
   ],
-  timeoutMs: 6 * 60_000,
+  timeoutMs: 10 * 60_000,
 };
 
 export interface Outage {

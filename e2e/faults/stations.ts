@@ -17,8 +17,9 @@ import { Phone } from './Phone';
 import { Random } from './Random';
 import { TcpProxy } from './TcpProxy';
 
-const FAKE_SCAN_INTERVAL_MS = 400;
-const CHROMIUM_SCAN_INTERVAL_MS = 2000;
+const SCAN_INTERVAL_MS = 400;
+/** For the stations that upload, since a recorder sends one video at a time. */
+const UPLOADER_SCAN_INTERVAL_MS = 2000;
 
 /** A workstation with its packer. The phone and the recorder each have a link of their own. */
 export interface Station {
@@ -71,7 +72,7 @@ async function startStation(
   );
   const packer = new Packer(phone, new Random(`${seed}:packer:${index}`), {
     codePrefix: `DESK${index}`,
-    meanIntervalMs: index === 0 ? CHROMIUM_SCAN_INTERVAL_MS : FAKE_SCAN_INTERVAL_MS,
+    meanIntervalMs: index <= 1 ? UPLOADER_SCAN_INTERVAL_MS : SCAN_INTERVAL_MS,
   });
   return { credentials, packer, phone, phoneLink, recorder, recorderLink };
 }
