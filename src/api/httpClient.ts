@@ -4,7 +4,7 @@ import { type ApiError, isApiError, RequestError } from './errors';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
-export interface HttpClientOptions {
+interface HttpClientOptions {
   baseUrl: string;
   getToken: () => string | null;
   /** Called when the server refuses the current token, but not a token that has been replaced. */

@@ -3,8 +3,7 @@ const MAX_CODE_LENGTH = 64;
 export const MIN_SUBSTRING_LENGTH = 3;
 
 export type CodeRejection = 'empty' | 'too_long';
-export type ParsedCode =
-  { isValid: true; code: string } | { isValid: false; reason: CodeRejection };
+type ParsedCode = { isValid: true; code: string } | { isValid: false; reason: CodeRejection };
 
 const NON_PRINTING_CHARACTERS = /[\p{C}\p{Z}]/gu;
 /** ISO/IEC 15424 symbology identifiers, such as `]C1` for GS1-128, which some scanners prepend. */

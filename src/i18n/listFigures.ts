@@ -2,7 +2,7 @@ import type { Summary } from '../api/types';
 import { getVideoPercentage } from '../core/summary';
 import { formatDuration } from './formatDuration';
 
-export interface Figure {
+interface Figure {
   name: 'parcels' | 'withVideo' | 'duplicates' | 'packingTime';
   value: string;
 }

@@ -12,7 +12,7 @@ import { buildAccount, buildPairing, buildScan, buildUser } from './fixtures';
 export const VALID_PASSWORD = 'correct-password';
 export const VALID_CHECK_IN_CODE = 'K7M2Q9XA4B8C3D6E';
 
-export interface ReceivedCommand {
+interface ReceivedCommand {
   channel: 'socket' | 'http';
   type: 'scan' | 'stop';
   eventId: string;

@@ -11,7 +11,7 @@ routes.keys().forEach((fileName) => routes(fileName));
 
 type RenderAppOptions = Parameters<typeof startPhone>[0] & { url?: string };
 
-export interface RenderedApp extends Omit<Phone, 'restart'> {
+interface RenderedApp extends Omit<Phone, 'restart'> {
   getPathname(): string;
 }
 

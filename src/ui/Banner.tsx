@@ -1,16 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useAnnouncement, useIsLargeText } from './accessibility';
+import { useAnnouncement, useIsLargeText, useIsNarrowWindow } from './accessibility';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONE_COLORS, useColors, type Tone } from './theme';
 import { cameraColors, radius, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
-/** Below this window width, an action beside the message leaves it a few words per line. */
-const MIN_INLINE_ACTION_WIDTH = 360;
 const MAX_INLINE_ACTION_LENGTH = 12;
 
 interface BannerProps {
@@ -40,15 +38,13 @@ export function Banner({
 }: BannerProps): ReactElement {
   const colors = useColors();
   const isLargeText = useIsLargeText();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   useAnnouncement(tone === 'error' ? (title ?? message) : null);
 
   const color = isOnCamera ? cameraColors.text : colors[TONE_COLORS[tone].foreground];
   const backgroundColor = isOnCamera ? cameraColors.panel : colors[TONE_COLORS[tone].background];
   const isActionInline =
-    !isLargeText &&
-    width >= MIN_INLINE_ACTION_WIDTH &&
-    (action?.label.length ?? 0) <= MAX_INLINE_ACTION_LENGTH;
+    !isLargeText && !isNarrow && (action?.label.length ?? 0) <= MAX_INLINE_ACTION_LENGTH;
 
   const actionButton = action && (
     <Touchable

@@ -60,8 +60,9 @@ export const startAlertListeners: ListenerSetup = (context) => {
     effect: async (_action, listener) => {
       const workstation = selectWorkstation(getState());
       // A fault found at launch or check-in is already on screen as a banner.
-      const isNews = workstation?.id === selectWorkstation(listener.getOriginalState())?.id;
-      if (!isNews || !workstation?.fault || workstation.fault === 'storage_low') return;
+      const isSameWorkstation =
+        workstation?.id === selectWorkstation(listener.getOriginalState())?.id;
+      if (!isSameWorkstation || !workstation?.fault || workstation.fault === 'storage_low') return;
       const title = i18n.t(`domain:workstationFaults.${workstation.fault}`);
       await raiseAlert(createErrorAlert(null, title, workstation.name));
     },

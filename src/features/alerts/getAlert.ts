@@ -1,5 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
+import { getErrorCodeMessage } from '@/api/getErrorMessage';
 import type { ScanEvent } from '@/api/types';
 import {
   clipInterrupted,
@@ -75,7 +76,7 @@ export function getAlert(action: UnknownAction): Alert | null {
       entry.type === 'scan'
         ? i18n.t('alerts:noVideo', { code: entry.code })
         : i18n.t('alerts:stopRejected');
-    return createErrorAlert(entry.eventId, title, i18n.t(`errors:${errorCode}`));
+    return createErrorAlert(entry.eventId, title, getErrorCodeMessage(errorCode, i18n));
   }
   if (clipInterrupted.match(action)) {
     const { scan, interruptedScan } = action.payload;

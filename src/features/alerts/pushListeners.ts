@@ -1,5 +1,5 @@
 import { RequestError } from '@/api/errors';
-import type { Schemas } from '@/api/types';
+import { fetchSession } from '@/api/fetchSession';
 import { sessionReceived } from '@/features/auth/actions';
 import { selectDeviceId } from '@/features/auth/authSlice';
 import { receiveScans } from '@/features/commands/receiveScans';
@@ -15,8 +15,8 @@ import { notificationsRequested, notificationTapped, permissionChanged } from '.
 export function createPushBackend({ http, socket }: StoreDependencies): PushBackend {
   return {
     async fetchPairedWorkstationId(deviceId) {
-      const { data } = await http.get<Schemas['Session']>('/session', { params: { deviceId } });
-      return data.pairing?.workstationId ?? null;
+      const { pairing } = await fetchSession(http, deviceId);
+      return pairing?.workstationId ?? null;
     },
     onScan: (listener) => socket.on('scan', listener),
   };

@@ -1,3 +1,4 @@
+import { fetchSession } from '@/api/fetchSession';
 import { formatBearerHeader } from '@/api/httpClient';
 import type { Schemas } from '@/api/types';
 import type { AppThunk } from '@/store/types';
@@ -10,8 +11,7 @@ export function signIn(credentials: Schemas['LoginRequest']): AppThunk<Promise<v
   return async (dispatch, getState, { http, services }) => {
     const login = await http.post<Schemas['LoginResponse']>('/auth/login', credentials);
     const { token } = login.data;
-    const { data: session } = await http.get<Schemas['Session']>('/session', {
-      params: { deviceId: selectDeviceId(getState()) },
+    const session = await fetchSession(http, selectDeviceId(getState()), {
       headers: { Authorization: formatBearerHeader(token) },
     });
     await services.tokenStorage.setToken(token);

@@ -5,7 +5,7 @@ import { formatDuration } from '@/i18n/formatDuration';
 import { useAppSelector } from '@/store/hooks';
 import { Text } from '@/ui/Text';
 
-import { useNow } from './useNow';
+import { useCurrentTime } from './useCurrentTime';
 
 interface ElapsedTimeProps extends ComponentProps<typeof Text> {
   /** In milliseconds on the server's clock. */
@@ -13,10 +13,10 @@ interface ElapsedTimeProps extends ComponentProps<typeof Text> {
 }
 
 export function ElapsedTime({ startedAt, ...textProps }: ElapsedTimeProps): ReactElement {
-  const serverNow = useNow() + useAppSelector(selectClockOffsetMs);
+  const serverNow = useCurrentTime() + useAppSelector(selectClockOffsetMs);
   return (
     <Text isTabular {...textProps}>
-      {formatDuration(Math.max(0, Math.floor((serverNow - startedAt) / 1000)))}
+      {formatDuration((serverNow - startedAt) / 1000)}
     </Text>
   );
 }

@@ -13,7 +13,7 @@ import { Banner } from '@/ui/Banner';
 import { selectHasStorageError } from './outboxSlice';
 import { selectQueuedScans } from './selectors';
 import type { ScanEntry } from './types';
-import { useNow } from './useNow';
+import { useCurrentTime } from './useCurrentTime';
 
 /** The server fails a scan that is older when it arrives. */
 const QUEUED_SCAN_EXPIRY_MS = 120_000;
@@ -28,7 +28,7 @@ function QueueBanner({
   isOnCamera,
 }: BannerPlacement & { scans: ScanEntry[] }): ReactElement {
   const { t } = useTranslation('commands');
-  const now = useNow();
+  const now = useCurrentTime();
   const hasStorageError = useAppSelector(selectHasStorageError);
   const hasExpiredScan = scans.some(({ createdAt }) => now - createdAt > QUEUED_SCAN_EXPIRY_MS);
   const message = t(hasExpiredScan ? 'banners.queuedExpired' : 'banners.queuedMessage');

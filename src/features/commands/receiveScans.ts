@@ -88,7 +88,7 @@ function announceChange(change: ScanChange, origin: Origin, stateBefore: RootSta
     const { scan, previous, entry } = change;
     if (scan.isDeleted) return;
     const isOwn = scan.userId === selectUserId(stateBefore);
-    // A scan that had already ended when the phone first saw it is history, not news.
+    // A scan that had already ended when the phone first saw it is not announced.
     const wasKnown = entry !== undefined || previous !== undefined;
 
     if (scan.status === 'failed') {
@@ -108,7 +108,7 @@ function announceChange(change: ScanChange, origin: Origin, stateBefore: RootSta
   };
 }
 
-/** The only way in for the server's copies of scans: stores them, and announces what is news. */
+/** The only way in for the server's copies of scans: stores them, and announces changes. */
 export function receiveScans(scans: ScanEvent[], origin: Origin): AppThunk {
   return (dispatch, getState) => {
     const stateBefore = getState();

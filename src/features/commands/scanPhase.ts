@@ -6,7 +6,7 @@ import type { ScanView } from './selectors';
 export type ScanPhase =
   'queued' | 'pending' | 'recording' | 'stopping' | 'stopped' | 'saved' | 'failed';
 
-const ENTRY_PHASES = { sending: 'pending', queued: 'queued', rejected: 'failed' } as const;
+export const ENTRY_PHASES = { sending: 'pending', queued: 'queued', rejected: 'failed' } as const;
 
 export function getScanPhase({ entry, event, hasStop }: ScanView): ScanPhase {
   if (entry) return ENTRY_PHASES[entry.status];

@@ -20,7 +20,7 @@ export interface ScanEntry extends BaseEntry {
   errorCode?: ApiErrorCode;
 }
 
-export interface StopEntry extends BaseEntry {
+interface StopEntry extends BaseEntry {
   type: 'stop';
 }
 
@@ -33,7 +33,7 @@ export type NoticeCause =
   | { type: 'duplicate' }
   | { type: 'interrupted'; userName: string };
 
-/** Bad news about one of a user's scans, shown on every screen until it is dismissed. */
+/** A problem with one of a user's scans, shown on every screen until it is dismissed. */
 export interface Notice {
   eventId: string;
   userId: string;

@@ -2,7 +2,7 @@ import { setupListeners } from '@reduxjs/toolkit/query';
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { isRetryableError, RequestError } from '@/api/errors';
-import type { Schemas } from '@/api/types';
+import { fetchSession } from '@/api/fetchSession';
 import { sessionReceived, signedOut } from '@/features/auth/actions';
 import { selectDeviceId, selectIsSignedIn } from '@/features/auth/authSlice';
 import { refreshActivity } from '@/features/commands/activityThunks';
@@ -24,10 +24,7 @@ const MAX_CLOCK_ROUND_TRIP_MS = 3000;
 function synchronize(signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch, getState, { http }) => {
     const requestedAt = Date.now();
-    const { data: session } = await http.get<Schemas['Session']>('/session', {
-      params: { deviceId: selectDeviceId(getState()) },
-      signal,
-    });
+    const session = await fetchSession(http, selectDeviceId(getState()), { signal });
     const roundTripMs = Date.now() - requestedAt;
     const clockOffsetMs =
       roundTripMs > MAX_CLOCK_ROUND_TRIP_MS

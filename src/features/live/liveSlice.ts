@@ -15,7 +15,7 @@ export type LiveFailure =
   | 'unknown';
 
 /** What ended a session, other than the user's Disconnect. */
-export type LiveEndCause = 'scanner' | 'background' | 'desktop';
+type LiveEndCause = 'scanner' | 'background' | 'desktop';
 
 export type LiveStatus =
   | { state: 'off'; endCause: LiveEndCause | null }

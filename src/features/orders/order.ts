@@ -1,5 +1,6 @@
 import type { ApiErrorCode } from '@/api/errors';
 import type { ScanEvent, ScanStatus } from '@/api/types';
+import { ENTRY_PHASES } from '@/features/commands/scanPhase';
 import type { ScanEntry } from '@/features/commands/types';
 
 /** A scan as these screens show it, whether it is on the server or still in the outbox. */
@@ -24,8 +25,6 @@ export interface Order extends Pick<
   errorCode?: ApiErrorCode;
 }
 
-const ENTRY_STATUSES = { sending: 'pending', queued: 'queued', rejected: 'failed' } as const;
-
 export function convertEntryToOrder(entry: ScanEntry, clockOffsetMs: number): Order {
   return {
     id: entry.eventId,
@@ -34,7 +33,7 @@ export function convertEntryToOrder(entry: ScanEntry, clockOffsetMs: number): Or
     workstationId: entry.workstationId,
     workstationName: entry.workstationName,
     createdAt: new Date(entry.createdAt + clockOffsetMs).toISOString(),
-    status: ENTRY_STATUSES[entry.status],
+    status: ENTRY_PHASES[entry.status],
     errorCode: entry.errorCode,
     isDuplicate: false,
     isPackingMissing: false,

@@ -11,10 +11,9 @@ const READ_WINDOW_MS = 1500;
 const LABEL_GAP_MS = 500;
 
 /** `offer` asks the packer to confirm the code; `refuse` is for a code that fails `parseCode`. */
-export type ReadDecision =
-  { type: 'ignore' } | { type: 'accept' | 'offer' | 'refuse'; code: string };
+type ReadDecision = { type: 'ignore' } | { type: 'accept' | 'offer' | 'refuse'; code: string };
 
-export interface ReadContext {
+interface ReadContext {
   now: number;
   commandType: CommandType;
   openScanCode: string | null;

@@ -27,7 +27,7 @@ import { cameraColors } from '@/ui/tokens';
 import { CommandTypeButton } from './CommandTypeButton';
 import { OfferCard } from './OfferCard';
 import { ParcelCounter } from './ParcelCounter';
-import { ScanPanel } from './ScanPanel';
+import { ScanResultPanel } from './ScanResultPanel';
 import { enterCode, readBarcode, setReadingPaused } from './scanThunks';
 import { useCurrentScan } from './useCurrentScan';
 import { useReadingPauses } from './useReadingPauses';
@@ -83,7 +83,7 @@ export function ScanScreen(): ReactElement {
     <>
       <NoticeCard displayedScanId={scan?.id} />
       {scan && (
-        <ScanPanel
+        <ScanResultPanel
           scan={scan}
           onScanAgain={() => showRefusal(dispatch(enterCode(scan.code, scan.commandType)))}
         />

@@ -7,7 +7,7 @@ import type { ScanTarget } from './BarcodeCamera';
 
 const CORNER_SIZE = 34;
 const LINE_WIDTH = 4;
-const CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'] as const;
+const CORNER_NAMES = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'] as const;
 
 /** Takes the height that the controls leave. It guides the aim; codes are read in the whole view. */
 export function ScannerFrame({
@@ -21,7 +21,7 @@ export function ScannerFrame({
     <View aria-hidden style={styles.area}>
       <View style={styles.topMargin} />
       <View style={[styles.frame, styles[target]]}>
-        {CORNERS.map((corner) => (
+        {CORNER_NAMES.map((corner) => (
           <View key={corner} style={[styles.corner, styles[corner], { borderColor: color }]} />
         ))}
       </View>

@@ -41,9 +41,6 @@ function TypedCodeForm({
         onSubmitEditing={() => void submit()}
         isCode
         autoFocus
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
         enterKeyHint="go"
         submitBehavior="submit"
       />

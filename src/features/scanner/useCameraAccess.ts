@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useServices } from '@/services';
 
 /** `denied` can be asked again; `blocked` can be changed only in the system settings. */
-export type CameraAccess = 'unknown' | 'askable' | 'denied' | 'blocked' | 'granted';
+type CameraAccess = 'unknown' | 'askable' | 'denied' | 'blocked' | 'granted';
 
 /** Returns the camera permission, which is read again when the user returns from the settings. */
 export function useCameraAccess(): { access: CameraAccess; requestAccess: () => void } {

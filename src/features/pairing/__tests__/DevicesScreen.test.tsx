@@ -22,13 +22,13 @@ function renderDevices(getResponse) {
   return renderApp({ server, url: '/devices' });
 }
 
-const listDevices =
+const createPairingsReply =
   (...items) =>
   () => [200, { items }];
 
 describe('DevicesScreen', () => {
   it("shows each phone's user, model and check-in time", async () => {
-    await renderDevices(listDevices(buildDevice('Somchai', 'Desk 1')));
+    await renderDevices(createPairingsReply(buildDevice('Somchai', 'Desk 1')));
 
     expect(screen.getByText('Somchai')).toBeOnTheScreen();
     expect(screen.getByText('Galaxy A15')).toBeOnTheScreen();
@@ -37,7 +37,7 @@ describe('DevicesScreen', () => {
 
   it('groups phones by workstation in natural order', async () => {
     await renderDevices(
-      listDevices(
+      createPairingsReply(
         buildDevice('Ana', 'Desk 10'),
         buildDevice('Budi', 'Desk 2'),
         buildDevice('Chai', 'Desk 10'),
@@ -57,7 +57,7 @@ describe('DevicesScreen', () => {
   });
 
   it('says how to pair when no phone is paired', async () => {
-    await renderDevices(listDevices());
+    await renderDevices(createPairingsReply());
 
     expect(screen.getByText('No phones are paired')).toBeOnTheScreen();
   });
@@ -66,14 +66,16 @@ describe('DevicesScreen', () => {
     const { server } = await renderDevices(() => SERVER_ERROR);
     expect(screen.getByText('The server had a problem. Try again.')).toBeOnTheScreen();
 
-    server.http.onGet('/pairings').reply(listDevices(buildDevice('Somchai', 'Desk 1')));
+    server.http.onGet('/pairings').reply(createPairingsReply(buildDevice('Somchai', 'Desk 1')));
     await press('Try again');
 
     expect(screen.getByText('Somchai')).toBeOnTheScreen();
   });
 
   it('keeps the rows under a notice when a refresh fails', async () => {
-    const { server, services } = await renderDevices(listDevices(buildDevice('Somchai', 'Desk 1')));
+    const { server, services } = await renderDevices(
+      createPairingsReply(buildDevice('Somchai', 'Desk 1')),
+    );
     server.http.onGet('/pairings').reply(() => SERVER_ERROR);
 
     await runInApp(() => services.appState.setForeground(true));
@@ -83,8 +85,8 @@ describe('DevicesScreen', () => {
   });
 
   it('removes a phone after confirmation', async () => {
-    const { server } = await renderDevices(listDevices(buildDevice('Somchai', 'Desk 1')));
-    server.http.onGet('/pairings').reply(listDevices());
+    const { server } = await renderDevices(createPairingsReply(buildDevice('Somchai', 'Desk 1')));
+    server.http.onGet('/pairings').reply(createPairingsReply());
 
     await press("Unpair Somchai's phone");
     await pressInDialog('Unpair');
@@ -94,7 +96,7 @@ describe('DevicesScreen', () => {
   });
 
   it('sends nothing when the dialog is cancelled', async () => {
-    const { server } = await renderDevices(listDevices(buildDevice('Somchai', 'Desk 1')));
+    const { server } = await renderDevices(createPairingsReply(buildDevice('Somchai', 'Desk 1')));
 
     await press("Unpair Somchai's phone");
     await pressInDialog('Cancel');

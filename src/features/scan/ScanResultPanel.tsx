@@ -42,13 +42,13 @@ const PANEL_COLORS = {
   failed: { background: cameraColors.failure, text: cameraColors.text },
 };
 
-interface ScanPanelProps {
+interface ScanResultPanelProps {
   scan: ScanView;
   onScanAgain: () => void;
 }
 
 /** The outcome of the current scan. A duplicate shows both its verdict and its status. */
-export function ScanPanel({ scan, onScanAgain }: ScanPanelProps): ReactElement {
+export function ScanResultPanel({ scan, onScanAgain }: ScanResultPanelProps): ReactElement {
   const { t } = useTranslation(['scan', 'commands', 'domain']);
   const remarks = useScanRemarks(scan);
   const phase = getScanPhase(scan);
