@@ -3,6 +3,7 @@
 import smtplib
 import ssl
 from email import charset
+from email.header import Header
 
 from flask import Flask, current_app
 from flask_mail import Connection, Mail, Message
@@ -54,5 +55,7 @@ def is_mail_configured() -> bool:
 
 def send_message(message: Message) -> None:
     """Raise `OSError`, which includes `SMTPException`, unless the mail server accepts `message`."""
+    # Flask-Mail's own folding leaves a long first line, and Python loses spaces as it refolds it.
+    message.subject = Header(message.subject, header_name="Subject").encode(linesep="\r\n")
     with VerifiedConnection(current_app.extensions["mail"]) as connection:
         connection.send(message)
