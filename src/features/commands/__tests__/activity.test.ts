@@ -18,7 +18,7 @@ const DESKTOP_SCAN = {
   status: 'acknowledged',
 } as const;
 
-async function scan({ store }: Phone, code: string) {
+async function scanCode({ store }: Phone, code: string) {
   store.dispatch(submitScan(code, 'new_packing'));
   await advanceTime();
 }
@@ -30,7 +30,7 @@ const getNotices = ({ store }: Phone) =>
 describe('the 10 s timeout', () => {
   it('fails a scan that the desktop has not acknowledged', async () => {
     const phone = await startPhone();
-    await scan(phone, 'A1');
+    await scanCode(phone, 'A1');
     phone.server.setReachable(false);
 
     await advanceTime(9999);
@@ -45,7 +45,7 @@ describe('the 10 s timeout', () => {
   it('starts when a queued scan reaches the server', async () => {
     const phone = await startPhone();
     phone.server.setReachable(false);
-    await scan(phone, 'A1');
+    await scanCode(phone, 'A1');
     await advanceTime(60_000);
 
     phone.server.setReachable(true);
@@ -56,7 +56,7 @@ describe('the 10 s timeout', () => {
 
   it('asks the server before it fails a scan whose status event was lost', async () => {
     const phone = await startPhone();
-    await scan(phone, 'A1');
+    await scanCode(phone, 'A1');
     phone.server.socket.setReachable(false);
     phone.server.updateScan('A1', { status: 'recording' });
 
@@ -67,7 +67,7 @@ describe('the 10 s timeout', () => {
 
   it("is undone by the recorder's late answer", async () => {
     const phone = await startPhone();
-    await scan(phone, 'A1');
+    await scanCode(phone, 'A1');
     await advanceTime(10_000);
 
     phone.server.updateScan('A1', { status: 'recording' });
@@ -77,7 +77,7 @@ describe('the 10 s timeout', () => {
 
   it("sounds once when the server's timeout follows the phone's", async () => {
     const phone = await startPhone();
-    await scan(phone, 'A1');
+    await scanCode(phone, 'A1');
     phone.store.dispatch(stopRecording());
     await advanceTime(15_000);
 
@@ -94,7 +94,7 @@ describe('a failure is announced', () => {
 
   async function startRecording() {
     const phone = await startPhone();
-    await scan(phone, 'A1');
+    await scanCode(phone, 'A1');
     phone.server.updateScan('A1', { status: 'recording' });
     await advanceTime();
     return phone;
@@ -102,7 +102,7 @@ describe('a failure is announced', () => {
 
   it('after the packer has scanned the next parcel', async () => {
     const phone = await startRecording();
-    await scan(phone, 'B2');
+    await scanCode(phone, 'B2');
 
     phone.server.updateScan('A1', failure);
 
@@ -132,7 +132,7 @@ describe('a failure is announced', () => {
   it('when the server never sends the status of a scan that has ended', async () => {
     const phone = await startRecording();
     await advanceTime(1000);
-    await scan(phone, 'B2');
+    await scanCode(phone, 'B2');
     jest.spyOn(phone.server.socket, 'emit').mockImplementation(() => {});
 
     phone.server.updateScan('A1', failure);
@@ -144,7 +144,7 @@ describe('a failure is announced', () => {
   it('when a queued scan has expired', async () => {
     const phone = await startPhone();
     phone.server.setReachable(false);
-    await scan(phone, 'A1');
+    await scanCode(phone, 'A1');
     await advanceTime(121_000);
     phone.server.nextScanFields = { status: 'failed', failureReason: 'expired_offline' };
 
@@ -177,7 +177,7 @@ describe('a failure is announced', () => {
     const phone = await startRecording();
     phone.server.updateScan('A1', failure);
 
-    await scan(phone, 'a1');
+    await scanCode(phone, 'a1');
 
     expect(getNotices(phone)).toEqual([]);
   });
@@ -205,7 +205,7 @@ describe('the verdict', () => {
   it('is given once, although the scan arrives as an event and as an acknowledgement', async () => {
     const phone = await startPhone();
 
-    await scan(phone, 'A1');
+    await scanCode(phone, 'A1');
     await advanceTime(2000);
     phone.server.updateScan('A1', { status: 'recording' });
     await advanceTime();
@@ -216,7 +216,7 @@ describe('the verdict', () => {
   it('becomes a notice for a duplicate that was queued for a minute', async () => {
     const phone = await startPhone();
     phone.server.setReachable(false);
-    await scan(phone, 'A1');
+    await scanCode(phone, 'A1');
     await advanceTime(60_000);
     phone.server.nextScanFields = { isDuplicate: true };
 
@@ -264,9 +264,9 @@ it("adds scans made since the server's count to today's counts", async () => {
   const phone = await startPhone({ server });
   await advanceTime(1000);
 
-  await scan(phone, 'A1');
+  await scanCode(phone, 'A1');
   server.setReachable(false);
-  await scan(phone, 'B2');
+  await scanCode(phone, 'B2');
 
   expect(selectTodayCounts(phone.store.getState())).toEqual({ new_packing: 130 });
 });
