@@ -142,7 +142,7 @@ export class FakeServer {
       );
     http.onPost('/auth/logout').reply(({ data }) => {
       if (JSON.parse(data).deviceId) this.pairing = null;
-      return [204];
+      return [204, ''];
     });
     http.onGet('/session').reply(() => {
       const { user, account, pairing } = this;
@@ -164,7 +164,7 @@ export class FakeServer {
     });
     http.onDelete(/^\/pairings\/[^/]+$/).reply(({ url }) => {
       if (url === `/pairings/${this.pairing?.id}`) this.pairing = null;
-      return [204];
+      return [204, ''];
     });
   }
 

@@ -68,9 +68,9 @@ describe('reading the QR code', () => {
 
   it('retries a code 3 s after a network error', async () => {
     const app = await renderCheckIn();
-    app.server.setReachable(false);
+    await runInApp(() => app.server.setReachable(false));
     await readCode(VALID_CHECK_IN_CODE);
-    app.server.setReachable(true);
+    await runInApp(() => app.server.setReachable(true));
 
     await readCode(VALID_CHECK_IN_CODE);
     expect(screen.getByText('No connection')).toBeOnTheScreen();
