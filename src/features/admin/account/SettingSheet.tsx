@@ -66,7 +66,8 @@ export function SettingSheet<Value>({
       {question && (
         <ActionDialog
           {...question.warning}
-          action={() => onSave(question.value).then(onClose)}
+          // The sheet stays open: iOS can't dismiss two nested modals at once.
+          action={() => onSave(question.value).then(() => setCheckedValue(question.value))}
           onClose={() => setQuestion(null)}
         />
       )}

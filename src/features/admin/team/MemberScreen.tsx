@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { selectUserId } from '@/features/auth/authSlice';
+import { ActionRow } from '@/features/shell/ActionRow';
 import { QueryContent } from '@/features/shell/QueryContent';
 import { Screen } from '@/features/shell/Screen';
 import { useAppSelector } from '@/store/hooks';
@@ -15,7 +16,6 @@ import { Banner } from '@/ui/Banner';
 import { RowGroup } from '@/ui/Card';
 import { Row } from '@/ui/Row';
 
-import { ActionRow } from '../ActionRow';
 import { MissingItem } from '../MissingItem';
 import { NameRow } from '../NameRow';
 import { PasswordSection } from './PasswordSection';

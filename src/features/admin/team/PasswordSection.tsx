@@ -4,12 +4,12 @@ import MailX from 'lucide-react-native/icons/mail-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionRow } from '@/features/shell/ActionRow';
 import { Banner } from '@/ui/Banner';
 import { RowGroup } from '@/ui/Card';
 import { Section } from '@/ui/Section';
 import { useToast } from '@/ui/Toast';
 
-import { ActionRow } from '../ActionRow';
 import { useResetMemberPasswordMutation, type Member } from './teamApi';
 import { TemporaryPasswordCard } from './TemporaryPasswordCard';
 

@@ -7,14 +7,13 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Workstation } from '@/api/types';
+import { ActionRow } from '@/features/shell/ActionRow';
 import {
   useRevokeWorkstationMutation,
   useUpdateWorkstationMutation,
 } from '@/features/workstations/workstationsApi';
 import { RowGroup } from '@/ui/Card';
 import { Row } from '@/ui/Row';
-
-import { ActionRow } from '../ActionRow';
 
 type RowTexts = Pick<ComponentProps<typeof ActionRow>, 'title' | 'subtitle' | 'dialog'>;
 
