@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ChoiceList, type ChoiceListProps } from './ChoiceList';
+import { RadioList, type RadioListProps } from './RadioList';
 import { Sheet, type SheetProps } from './Sheet';
 
 /** A sheet that closes when one of its choices is pressed. */
@@ -9,10 +9,10 @@ export function ChoiceSheet<Value>({
   value,
   onChange,
   ...sheetProps
-}: ChoiceListProps<Value> & Omit<SheetProps, 'children'>): ReactElement {
+}: RadioListProps<Value> & Omit<SheetProps, 'children'>): ReactElement {
   return (
     <Sheet {...sheetProps}>
-      <ChoiceList
+      <RadioList
         choices={choices}
         value={value}
         onChange={(selectedValue) => {

@@ -8,7 +8,7 @@ import { ActionDialog } from '@/features/shell/ActionDialog';
 import { QueryContent } from '@/features/shell/QueryContent';
 import { Screen } from '@/features/shell/Screen';
 import { useDateFormatter } from '@/features/shell/useDateFormatter';
-import { usePullToRefresh } from '@/features/shell/usePullToRefresh';
+import { useRefreshControl } from '@/features/shell/useRefreshControl';
 import { useAppSelector } from '@/store/hooks';
 import { RowGroup } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
@@ -27,7 +27,7 @@ export function DevicesScreen(): ReactElement {
     refetchOnMountOrArgChange: true,
     refetchOnReconnect: true,
   });
-  const refreshControl = usePullToRefresh(query.refetch);
+  const refreshControl = useRefreshControl(query.refetch);
   const [deletePairing] = useDeletePairingMutation();
   const [selectedPairing, setSelectedPairing] = useState<Pairing | null>(null);
 

@@ -15,7 +15,7 @@ import type { OrderFilter } from '@/features/orders/orderFilter';
 import { filterReplaced } from '@/features/orders/ordersSlice';
 import { QueryContent } from '@/features/shell/QueryContent';
 import { Screen } from '@/features/shell/Screen';
-import { usePullToRefresh } from '@/features/shell/usePullToRefresh';
+import { useRefreshControl } from '@/features/shell/useRefreshControl';
 import { useAppDispatch } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';
 import { Chip } from '@/ui/Chip';
@@ -36,7 +36,7 @@ export function SummaryScreen(): ReactElement {
   const summaryQuery = useGetSummaryQuery(range, QUERY_OPTIONS);
   const storageQuery = useGetStorageUsageQuery(undefined, QUERY_OPTIONS);
   const refetch = () => Promise.all([summaryQuery.refetch(), storageQuery.refetch()]);
-  const refreshControl = usePullToRefresh(refetch);
+  const refreshControl = useRefreshControl(refetch);
 
   return (
     <Screen title={t('title')} hasBack refreshControl={refreshControl}>

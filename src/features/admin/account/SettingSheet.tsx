@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { ActionDialog } from '@/features/shell/ActionDialog';
-import { ChoiceList } from '@/ui/ChoiceList';
+import { RadioList } from '@/ui/RadioList';
 import { ErrorText } from '@/ui/ErrorText';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
@@ -58,7 +58,7 @@ export function SettingSheet<Value>({
         {description}
       </Text>
       {errorMessage && <ErrorText message={errorMessage} />}
-      <ChoiceList
+      <RadioList
         choices={values.map((choice) => ({ value: choice, label: formatValue(choice) }))}
         value={checkedValue}
         onChange={selectValue}

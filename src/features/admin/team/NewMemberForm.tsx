@@ -11,7 +11,7 @@ import { selectLanguage } from '@/features/settings/settingsSlice';
 import { useAppSelector } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
-import { ChoiceList } from '@/ui/ChoiceList';
+import { RadioList } from '@/ui/RadioList';
 import { ErrorText } from '@/ui/ErrorText';
 import { FormField } from '@/ui/FormField';
 import { Section } from '@/ui/Section';
@@ -83,7 +83,7 @@ export function NewMemberForm({ isMailConfigured, onAdded }: NewMemberFormProps)
           control={control}
           name="role"
           render={({ field }) => (
-            <ChoiceList
+            <RadioList
               value={field.value}
               onChange={field.onChange}
               choices={ROLES.map((role) => ({
@@ -101,7 +101,7 @@ export function NewMemberForm({ isMailConfigured, onAdded }: NewMemberFormProps)
             control={control}
             name="method"
             render={({ field }) => (
-              <ChoiceList
+              <RadioList
                 value={field.value}
                 onChange={field.onChange}
                 choices={METHODS.map((method) => ({

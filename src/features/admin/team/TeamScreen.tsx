@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '@/features/shell/QueryContent';
 import { Screen } from '@/features/shell/Screen';
-import { usePullToRefresh } from '@/features/shell/usePullToRefresh';
+import { useRefreshControl } from '@/features/shell/useRefreshControl';
 import { Button } from '@/ui/Button';
 
 import { MemberList } from './MemberList';
@@ -18,7 +18,7 @@ export function TeamScreen(): ReactElement {
     refetchOnMountOrArgChange: true,
     refetchOnReconnect: true,
   });
-  const refreshControl = usePullToRefresh(query.refetch);
+  const refreshControl = useRefreshControl(query.refetch);
 
   return (
     <Screen

@@ -17,7 +17,7 @@ import { RetentionSection } from '@/features/claims/RetentionSection';
 import { receiveScans } from '@/features/commands/receiveScans';
 import { QueryContent } from '@/features/shell/QueryContent';
 import { Screen } from '@/features/shell/Screen';
-import { usePullToRefresh } from '@/features/shell/usePullToRefresh';
+import { useRefreshControl } from '@/features/shell/useRefreshControl';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
@@ -39,7 +39,7 @@ export function StoredOrderDetail({ scanId }: { scanId: string }): ReactElement 
     refetchOnMountOrArgChange: true,
     pollingInterval: SIGNED_URL_REFRESH_INTERVAL_MS,
   });
-  const refreshControl = usePullToRefresh(query.refetch);
+  const refreshControl = useRefreshControl(query.refetch);
 
   if (query.error && toApiError(query.error).code === 'not_found') {
     return (

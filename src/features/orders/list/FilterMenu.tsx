@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/ui/Chip';
-import type { ChoiceListProps } from '@/ui/ChoiceList';
+import type { RadioListProps } from '@/ui/RadioList';
 import { ChoiceSheet } from '@/ui/ChoiceSheet';
 
-interface FilterMenuProps<Value> extends ChoiceListProps<Value | undefined> {
+interface FilterMenuProps<Value> extends RadioListProps<Value | undefined> {
   title: string;
   /** The chip's text while the filter is off. Defaults to `title`. */
   placeholder?: string;

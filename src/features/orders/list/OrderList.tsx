@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useDateFormatter } from '@/features/shell/useDateFormatter';
-import { usePullToRefresh } from '@/features/shell/usePullToRefresh';
+import { useRefreshControl } from '@/features/shell/useRefreshControl';
 import { Button } from '@/ui/Button';
 import { ErrorText } from '@/ui/ErrorText';
 import { Text } from '@/ui/Text';
@@ -33,7 +33,7 @@ export function OrderList({
 }): ReactElement {
   const { t } = useTranslation('orders');
   const dateFormatter = useDateFormatter();
-  const refreshControl = usePullToRefresh(list.refetch);
+  const refreshControl = useRefreshControl(list.refetch);
   const { visibleOrders, deferredCount, listHandlers } = useDeferredOrders(orders);
   const listRef = useRef<FlashListRef<ListItem>>(null);
   useScrollToTop(listRef);

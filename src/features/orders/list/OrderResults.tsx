@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { selectConnectionStatus } from '@/features/connection/connectionSlice';
 import { QueryContent } from '@/features/shell/QueryContent';
-import { usePullToRefresh } from '@/features/shell/usePullToRefresh';
+import { useRefreshControl } from '@/features/shell/useRefreshControl';
 import { useAppSelector } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';
 import { spacing } from '@/ui/tokens';
@@ -19,7 +19,7 @@ import { useOrderList } from './useOrderList';
 export function OrderResults({ filter }: { filter: OrderFilter }): ReactElement {
   const { t } = useTranslation('orders');
   const list = useOrderList(filter);
-  const refreshControl = usePullToRefresh(list.refetch);
+  const refreshControl = useRefreshControl(list.refetch);
   const isOffline = useAppSelector(selectConnectionStatus) === 'offline';
   // One notice stands for both the lost connection and the failed refresh.
   const hasOfflineNotice = isOffline && list.orders !== undefined;

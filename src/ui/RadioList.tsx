@@ -15,18 +15,18 @@ export interface Choice<Value> {
   icon?: LucideIcon;
 }
 
-export interface ChoiceListProps<Value> {
+export interface RadioListProps<Value> {
   choices: readonly Choice<Value>[];
   value: Value;
   onChange: (value: Value) => void;
 }
 
 /** A card of radio rows. */
-export function ChoiceList<Value>({
+export function RadioList<Value>({
   choices,
   value,
   onChange,
-}: ChoiceListProps<Value>): ReactElement {
+}: RadioListProps<Value>): ReactElement {
   const colors = useColors();
   return (
     <View role="radiogroup">

@@ -4,7 +4,7 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useColors } from '@/ui/theme';
 
 /** Returns a `refreshControl` that spins for the user's own refresh, but not a background one. */
-export function usePullToRefresh(
+export function useRefreshControl(
   refresh: () => PromiseLike<unknown>,
 ): ReactElement<RefreshControlProps> {
   const colors = useColors();
