@@ -43,11 +43,6 @@ test('Recorder', async ({ warehouse, workstation, openRecorder }) => {
   await expect(page.getByText('Saved')).toHaveCount(3);
   await captureDesktop(page, 'recorder-recording');
 
-  for (const language of ['vi', 'th', 'my', 'zh', 'en']) {
-    await page.locator('select:has(option[value=th])').selectOption(language);
-    if (language !== 'en') await captureDesktop(page, `recorder-recording-${language}`);
-  }
-
   await page.getByRole('button', { name: 'Settings' }).click();
   await captureDesktop(page, 'recorder-settings');
   await page.getByRole('button', { name: 'Command barcodes' }).click();
