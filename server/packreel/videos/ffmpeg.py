@@ -9,9 +9,10 @@ from tempfile import TemporaryFile
 from pydantic import BaseModel, PositiveFloat, ValidationError
 
 PROBE_TIMEOUT_SEC = 60
+INVALID_INPUT_EXIT_CODE = 1
 CPU_TIME_LIMIT_SEC = 60 * 60
 THREAD_COUNT = 2
-# Gets a tenth of a core that the API also wants.
+# When it competes with the API for a core, ffmpeg gets about a tenth of the CPU time.
 NICENESS = 10
 THUMBNAIL_WIDTH = 480
 # Forcing the demuxer keeps a playlist that is disguised as a video from naming other files.
@@ -41,12 +42,18 @@ class ProbeResult(BaseModel):
 
 
 def probe_video(path: Path) -> ProbeResult | None:
-    """Return None unless `path` is an MP4 file with H.264 video."""
+    """Return None unless `path` is an MP4 file with H.264 video.
+
+    Raise if ffprobe was killed or could not start: a recorder never resends a rejected video.
+    """
     entries = "stream=codec_name,width,height:format=duration"
     options = ["-select_streams", "v:0", "-show_entries", entries, "-of", "json"]
     process = subprocess.run(
         ["ffprobe", *options, *MP4_INPUT, path], capture_output=True, timeout=PROBE_TIMEOUT_SEC
     )
+    if process.returncode not in (0, INVALID_INPUT_EXIT_CODE):
+        message = process.stderr.decode(errors="replace")
+        raise FfmpegError(f"ffprobe exited with {process.returncode}: {message}")
     try:
         result = ProbeResult.model_validate_json(process.stdout)
     except ValidationError:

@@ -57,6 +57,20 @@ def test_file_that_is_not_a_video_is_rejected(phone, recorder, scan):
     assert phone.get_scan(scan)["videoState"] == "rejected"
 
 
+@pytest.mark.parametrize("script", ["kill -TERM $$", "exit 127"])
+def test_ffprobe_failure_does_not_reject_the_video(
+    phone, recorder, scan, video_bytes, script, tmp_path, monkeypatch
+):
+    fake_ffprobe = tmp_path / "ffprobe"
+    fake_ffprobe.write_text(f"#!/bin/sh\n{script}\n")
+    fake_ffprobe.chmod(0o755)
+    monkeypatch.setenv("PATH", str(tmp_path))
+
+    response = recorder.upload_video(scan, video_bytes)
+
+    assert (response.status_code, phone.get_scan(scan)["videoState"]) == (500, "awaiting_upload")
+
+
 def test_video_over_the_size_limit_is_refused(recorder, scan, video_bytes, settings, monkeypatch):
     monkeypatch.setattr(settings, "max_video_bytes", 1000)
 
