@@ -37,7 +37,7 @@ class UserRow(Base):
     must_change_password: Mapped[bool] = mapped_column(default=False)
     # Set only for a temporary password.
     password_expires_at: Mapped[datetime | None]
-    # False for a made-up address, whose real owner must never get a reset link.
+    # False for a made-up or unconfirmed address, whose real owner must never get a reset link.
     has_mailbox: Mapped[bool] = mapped_column(server_default="true")
     has_mail_failed: Mapped[bool] = mapped_column(server_default="false")
     is_active: Mapped[bool] = mapped_column(default=True)

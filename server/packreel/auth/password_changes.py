@@ -74,6 +74,9 @@ def issue_temporary_password(user: UserRow) -> str:
     password_hash = hash_password(password)
     lock_user(user)
     user.has_mail_failed = False
+    # An invitation that was never accepted may have gone to a stranger, who must not get a reset.
+    if user.is_invited:
+        user.has_mailbox = False
     replace_password_hash(
         user, password_hash, expires_at=get_current_time() + TEMPORARY_PASSWORD_LIFETIME
     )

@@ -69,6 +69,24 @@ def test_owner_of_a_made_up_address_gets_no_reset_link(temporary_password, visit
     assert inbox.messages == []
 
 
+def test_owner_of_a_mistyped_invitation_address_gets_no_reset_link(warehouse, visitor, inbox):
+    member = warehouse.add_member("email").json["member"]
+    warehouse.reset_password(member, "temporary_password")
+    inbox.messages.clear()
+
+    visitor.request_reset(EMAIL)
+
+    assert inbox.messages == []
+
+
+def test_confirmed_address_still_gets_a_reset_link(warehouse, phone, visitor, inbox):
+    warehouse.reset_password(phone.user, "temporary_password")
+
+    visitor.request_reset("linh@lotus.example.com")
+
+    assert inbox.list_recipients() == ["linh@lotus.example.com"]
+
+
 def test_reset_ends_the_old_password_and_its_sessions(warehouse, phone, visitor):
     warehouse.reset_password(phone.user, "temporary_password")
 
