@@ -11,12 +11,14 @@ blueprint = Blueprint("auth", __name__)
 @blueprint.post("/auth/login")
 @throttling.limit_email_failures_at_address
 @throttling.limit_email_failures
-@throttling.limit_email_attempts
 @throttling.limit_address_failures
 @validate_route(LoginResponse)
 def sign_in(json: LoginRequest) -> LoginResponse:
     """Exchange an email and password for a session token."""
-    return service.sign_in(json)
+    # As a decorator, it would also count the requests that the limits above refuse, and so let
+    # one blocked address lock the user out everywhere.
+    with throttling.limit_email_attempts:
+        return service.sign_in(json)
 
 
 @blueprint.post("/auth/logout")

@@ -44,7 +44,7 @@ def test_unknown_email_is_throttled_like_a_known_one(visitor):
 
 
 def test_failures_at_one_address_do_not_lock_the_user_out_elsewhere(app, visitor):
-    fail_sign_ins(create_visitor(app, "203.0.113.7"), 50)
+    fail_sign_ins(create_visitor(app, "203.0.113.7"), 120)
 
     assert visitor.sign_in(EMAIL, PASSWORD).status_code == 200
 
@@ -54,6 +54,13 @@ def test_guesses_spread_over_addresses_stop_at_100(app, warehouse):
         fail_sign_ins(create_visitor(app, f"203.0.113.{index}"), 10)
 
     assert fail_sign_ins(create_visitor(app, "203.0.113.99"), 1) == [429]
+
+
+def test_attempts_for_one_email_stop_at_100_a_minute(visitor):
+    statuses = [visitor.sign_in(EMAIL, PASSWORD).status_code for _ in range(100)]
+
+    # The fixture's own sign-in was the first attempt.
+    assert statuses == [200] * 99 + [429]
 
 
 def test_forwarded_address_is_ignored_without_a_trusted_proxy(visitor):
