@@ -2,6 +2,7 @@
 
 import smtplib
 import ssl
+from contextlib import closing, suppress
 from email import charset
 from email.header import Header
 
@@ -34,6 +35,12 @@ class VerifiedConnection(Connection):
         if self.mail.username:
             host.login(self.mail.username, self.mail.password)
         return host
+
+    def __exit__(self, *_exception: object) -> None:
+        """A failed QUIT must not hide the delivery's result, or a sent message would be resent."""
+        if self.host is not None:
+            with closing(self.host), suppress(OSError):
+                self.host.quit()
 
 
 def init_mail(app: Flask, settings: Settings) -> None:

@@ -1,5 +1,7 @@
+import smtplib
 import ssl
 import subprocess
+from unittest.mock import patch
 
 import pytest
 from aiosmtpd.smtp import AuthResult
@@ -60,6 +62,13 @@ def test_mail_is_sent_over_starttls_with_a_login(app, secure_inbox, certificate_
 def test_untrusted_certificate_is_refused(app, secure_inbox):
     with pytest.raises(ssl.SSLCertVerificationError):
         send_text(app)
+
+
+def test_disconnect_after_acceptance_is_not_a_failure(warehouse, inbox):
+    with patch("smtplib.SMTP.quit", side_effect=smtplib.SMTPServerDisconnected):
+        member = warehouse.add_member("email").json["member"]
+
+    assert (inbox.list_recipients(), member["hasMailFailed"]) == ([member["email"]], False)
 
 
 def test_long_burmese_subject_and_paragraph_arrive_intact(app, inbox):
