@@ -19,6 +19,8 @@ BATCH_SIZE = 100
 
 
 def delete_expired_videos() -> None:
+    # Completes an interrupted run, even if no account has a retention period any longer.
+    remove_files()
     accounts_with_retention = select(AccountRow.id).where(AccountRow.retention_days.is_not(None))
     for account_id in db.session.scalars(accounts_with_retention).all():
         while delete_batch(account_id):
@@ -63,7 +65,7 @@ def delete_batch(account_id: UUID) -> bool:
 
 
 def remove_files() -> None:
-    """Files go after the commit, so a crash can delay a removal but not lose a listed video."""
+    """Run after the commit, so that a crash can delay a removal but not lose a listed video."""
     for video in db.session.scalars(select(VideoRow).where(VideoRow.is_file_removal_pending)):
         storage.get_video_path(video).unlink(missing_ok=True)
         storage.get_thumbnail_path(video).unlink(missing_ok=True)

@@ -29,14 +29,14 @@ def advance_days(clock, supervisor):
 
 
 @pytest.fixture
-def clean_up(run_job, supervisor):
+def run_retention(run_job, supervisor):
     """Run the retention job and return the video state of each given scan."""
 
-    def clean_up(*scans):
+    def run_retention(*scans):
         run_job("delete-expired-videos")
         return [supervisor.get_scan(scan)["videoState"] for scan in scans]
 
-    return clean_up
+    return run_retention
 
 
 @pytest.fixture
@@ -48,28 +48,30 @@ def list_files(settings, scan):
     return sorted(path.suffix for path in settings.video_directory.rglob(f"{scan['id']}.*"))
 
 
-def test_nothing_is_deleted_until_a_period_is_set(record_video, advance_days, clean_up):
+def test_nothing_is_deleted_until_a_period_is_set(record_video, advance_days, run_retention):
     scan = record_video()
     advance_days(40)
 
-    assert clean_up(scan) == ["available"]
+    assert run_retention(scan) == ["available"]
 
 
-def test_only_videos_older_than_the_period_are_deleted(scan, record_video, advance_days, clean_up):
+def test_only_videos_older_than_the_period_are_deleted(
+    scan, record_video, advance_days, run_retention
+):
     advance_days(2)
     newer_scan = record_video("NEWER")
     advance_days(29)
 
-    assert clean_up(scan, newer_scan) == ["deleted", "available"]
+    assert run_retention(scan, newer_scan) == ["deleted", "available"]
 
 
 def test_order_keeps_its_record_and_says_when_the_video_was_deleted(
-    supervisor, scan, advance_days, clean_up, settings
+    supervisor, scan, advance_days, run_retention, settings
 ):
     video = supervisor.get_scan(scan)["video"]
     advance_days(31)
 
-    clean_up()
+    run_retention()
 
     detail = supervisor.get_scan(scan)
     assert detail["video"] == video | {
@@ -83,26 +85,26 @@ def test_order_keeps_its_record_and_says_when_the_video_was_deleted(
 
 
 def test_period_of_one_account_does_not_apply_to_another(
-    scan, other_warehouse, video_bytes, advance_days, clean_up, settings
+    scan, other_warehouse, video_bytes, advance_days, run_retention, settings
 ):
     other_recorder = other_warehouse.add_workstation("Desk").connect()
     other_scan = other_recorder.create_scan()
     other_recorder.upload_video(other_scan, video_bytes)
     advance_days(31)
 
-    clean_up()
+    run_retention()
 
     assert list_files(settings, other_scan) == [".jpg", ".mp4"]
 
 
-def test_held_video_is_kept_until_its_release(supervisor, scan, advance_days, clean_up):
+def test_held_video_is_kept_until_its_release(supervisor, scan, advance_days, run_retention):
     supervisor.http.put(f"/scans/{scan['id']}/hold", json={"note": "Claim 4471"})
     advance_days(31)
-    assert clean_up(scan) == ["available"]
+    assert run_retention(scan) == ["available"]
 
     supervisor.http.delete(f"/scans/{scan['id']}/hold")
 
-    assert clean_up(scan) == ["deleted"]
+    assert run_retention(scan) == ["deleted"]
 
 
 def test_hold_says_who_held_the_video_and_why(supervisor, scan):
@@ -117,47 +119,47 @@ def test_hold_says_who_held_the_video_and_why(supervisor, scan):
     }
 
 
-def test_shared_video_is_kept_until_its_link_expires(supervisor, scan, advance_days, clean_up):
+def test_shared_video_is_kept_until_its_link_expires(supervisor, scan, advance_days, run_retention):
     supervisor.http.post(f"/scans/{scan['id']}/share-links", json={"lifetimeDays": 35})
     advance_days(34)
-    assert clean_up(scan) == ["available"]
+    assert run_retention(scan) == ["available"]
 
     advance_days(1)
 
-    assert clean_up(scan) == ["deleted"]
+    assert run_retention(scan) == ["deleted"]
 
 
-def test_revoked_link_keeps_nothing(supervisor, scan, advance_days, clean_up):
+def test_revoked_link_keeps_nothing(supervisor, scan, advance_days, run_retention):
     link = supervisor.http.post(f"/scans/{scan['id']}/share-links", json={"lifetimeDays": 90}).json
     supervisor.http.delete(f"/share-links/{link['id']}")
     advance_days(31)
 
-    assert clean_up(scan) == ["deleted"]
+    assert run_retention(scan) == ["deleted"]
 
 
 def test_packing_video_is_kept_as_long_as_the_video_of_its_return(
-    supervisor, scan, record_video, advance_days, clean_up
+    supervisor, scan, record_video, advance_days, run_retention
 ):
     advance_days(29)
     return_scan = record_video("spxvn048213577301", commandType="return_goods")
     advance_days(2)
-    assert clean_up(scan, return_scan) == ["available", "available"]
+    assert run_retention(scan, return_scan) == ["available", "available"]
     assert supervisor.get_scan(scan)["video"]["expiresAt"] == "2027-03-11T03:00:00.000Z"
 
     advance_days(28)
 
-    assert clean_up(scan, return_scan) == ["deleted", "deleted"]
+    assert run_retention(scan, return_scan) == ["deleted", "deleted"]
 
 
 def test_hold_on_a_return_keeps_the_packing_video(
-    supervisor, scan, record_video, advance_days, clean_up
+    supervisor, scan, record_video, advance_days, run_retention
 ):
     advance_days(1)
     return_scan = record_video(commandType="return_goods")
     supervisor.http.put(f"/scans/{return_scan['id']}/hold", json={"note": ""})
     advance_days(31)
 
-    assert clean_up(scan) == ["available"]
+    assert run_retention(scan) == ["available"]
 
 
 @pytest.mark.parametrize(
@@ -165,13 +167,13 @@ def test_hold_on_a_return_keeps_the_packing_video(
     [("return_goods", "available"), ("refund", "available"), ("ship_out", "deleted")],
 )
 def test_only_a_return_or_refund_keeps_the_packing_video_even_without_one_of_its_own(
-    scan, recorder, advance_days, clean_up, command_type, expected_state
+    scan, recorder, advance_days, run_retention, command_type, expected_state
 ):
     advance_days(29)
     recorder.create_scan(commandType=command_type)
     advance_days(2)
 
-    assert clean_up(scan) == [expected_state]
+    assert run_retention(scan) == [expected_state]
 
 
 def test_return_leads_to_its_packing_video(supervisor, scan, record_video, clock):
@@ -194,9 +196,9 @@ def test_video_is_skipped_while_it_is_being_held_or_shared(
     assert supervisor.get_scan(scan)["videoState"] == "available"
 
 
-def test_deleted_video_cannot_be_held_or_shared(supervisor, scan, advance_days, clean_up):
+def test_deleted_video_cannot_be_held_or_shared(supervisor, scan, advance_days, run_retention):
     advance_days(31)
-    clean_up()
+    run_retention()
 
     responses = [
         supervisor.http.put(f"/scans/{scan['id']}/hold", json={"note": ""}),
@@ -207,35 +209,37 @@ def test_deleted_video_cannot_be_held_or_shared(supervisor, scan, advance_days, 
 
 
 def test_copy_of_a_deleted_video_is_not_served(
-    supervisor, anonymous_http, scan, advance_days, clean_up
+    supervisor, anonymous_http, scan, advance_days, run_retention
 ):
     advance_days(31)
     request = {"scanId": scan["id"], "kind": "frame", "language": "en"}
     export_id = supervisor.http.post("/exports/video", json=request).json["id"]
     download = supervisor.http.get(f"/exports/{export_id}").json["download"]
 
-    clean_up()
+    run_retention()
 
     assert anonymous_http.get(download["url"]).status_code == 404
 
 
+@pytest.mark.parametrize("next_retention_days", [30, None])
 def test_files_that_an_interrupted_run_left_are_removed_by_the_next(
-    scan, advance_days, clean_up, settings, monkeypatch
+    supervisor, scan, advance_days, run_retention, settings, monkeypatch, next_retention_days
 ):
     advance_days(31)
     with monkeypatch.context() as patch:
         patch.setattr(retention, "remove_files", lambda: None)
-        clean_up()
+        run_retention()
     assert list_files(settings, scan) == [".jpg", ".mp4"]
+    supervisor.http.patch("/account", json={"retentionDays": next_retention_days})
 
-    clean_up()
+    run_retention()
 
     assert list_files(settings, scan) == []
 
 
-def test_run_continues_past_one_batch(scan, record_video, advance_days, clean_up, monkeypatch):
+def test_run_continues_past_one_batch(scan, record_video, advance_days, run_retention, monkeypatch):
     monkeypatch.setattr(retention, "BATCH_SIZE", 1)
     second_scan = record_video("SECOND")
     advance_days(31)
 
-    assert clean_up(scan, second_scan) == ["deleted", "deleted"]
+    assert run_retention(scan, second_scan) == ["deleted", "deleted"]
