@@ -38,7 +38,7 @@ LOGGING_CONFIG = {
     # At INFO, Celery would log two lines for each of the sweep's two runs a second.
     "root": {"handlers": ["stderr"], "level": "WARNING"},
     "loggers": {
-        "packreel": {"level": os.environ.get("LOG_LEVEL", "INFO").upper()},
+        "packreel": {"level": (os.environ.get("LOG_LEVEL") or "INFO").upper()},
         # Unless their level is set, these libraries add a plain-text handler of their own.
         "engineio.server": {"level": "WARNING"},
         "socketio.server": {"level": "WARNING"},

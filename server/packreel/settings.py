@@ -5,7 +5,7 @@ from typing import Annotated, Literal
 
 from flask import current_app
 from pydantic import Field, SecretStr, ValidationError, ValidationInfo, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
 
 from packreel.live.schemas import IceServer
 
@@ -67,6 +67,8 @@ def load_settings() -> Settings:
     except ValidationError as error:
         lines = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
         raise SystemExit("\n".join(["Invalid configuration:", *lines])) from None
+    except SettingsError as error:
+        raise SystemExit(f"Invalid configuration:\n{error}: must be a JSON list") from None
 
 
 def get_settings() -> Settings:

@@ -20,6 +20,13 @@ def test_server_refuses_to_start_without_a_secret_key(monkeypatch):
         load_settings()
 
 
+def test_list_variable_that_is_not_json_is_named(monkeypatch):
+    monkeypatch.setenv("CORS_ORIGINS", "https://shop.example.com")
+
+    with pytest.raises(SystemExit, match=r"cors_origins.*must be a JSON list"):
+        load_settings()
+
+
 def test_postgres_url_scheme_is_accepted(settings):
     values = dict(settings) | {"database_url": "postgres://db.example.com/packreel"}
 
