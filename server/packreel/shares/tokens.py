@@ -4,17 +4,15 @@ import hmac
 import re
 from uuid import UUID
 
-from packreel.settings import get_settings
+from packreel.signing import compute_signature
 
 # Hex digits survive chat apps, which cut a URL at a trailing `-` or `_`.
 TOKEN_PATTERN = re.compile(r"[0-9a-f]{64}")
-SIGNATURE_BYTES = 16
+SIGNATURE_DIGIT_COUNT = 32
 
 
 def create_token(link_id: UUID) -> str:
-    key = get_settings().secret_key.get_secret_value().encode()
-    signature = hmac.digest(key, f"share-link:{link_id}".encode(), "sha256")
-    return link_id.hex + signature[:SIGNATURE_BYTES].hex()
+    return link_id.hex + compute_signature("share-link", str(link_id))[:SIGNATURE_DIGIT_COUNT]
 
 
 def parse_token(text: str) -> UUID | None:
