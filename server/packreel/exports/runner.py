@@ -37,7 +37,7 @@ def run_export(export_id: UUID) -> None:
             write_file(export, output_path)
             size_bytes = output_path.stat().st_size
             storage.sync_to_disk(output_path)
-            storage.move_into_place(output_path, get_export_path(export.id))
+            storage.move_file(output_path, get_export_path(export.id))
     except Exception:
         logger.exception("export %s failed", export.id)
         update_attempt(export, status=ExportStatus.FAILED)

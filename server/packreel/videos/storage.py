@@ -32,7 +32,7 @@ def get_thumbnail_path(video: VideoRow) -> Path:
 
 
 def get_temporary_directory() -> Path:
-    """It is on the video volume, so that a finished file moves into place atomically."""
+    """It is on the video volume, so that a finished file is renamed atomically."""
     return get_settings().video_directory / "tmp"
 
 
@@ -72,7 +72,8 @@ def sync_to_disk(path: Path) -> None:
         os.close(descriptor)
 
 
-def move_into_place(source: Path, destination: Path) -> None:
+def move_file(source: Path, destination: Path) -> None:
+    """Rename `source` atomically, and sync the new directory entry."""
     destination.parent.mkdir(parents=True, exist_ok=True)
     source.replace(destination)
     sync_to_disk(destination.parent)

@@ -87,7 +87,7 @@ def store_video(
         height=probe.streams[0].height,
         uploaded_at=get_current_time(),
     )
-    storage.move_into_place(upload_path, storage.get_video_path(video))
+    storage.move_file(upload_path, storage.get_video_path(video))
     db.session.add(video)
     update_scans(ScanRow.id == scan.id, video_state=VideoState.AVAILABLE)
     enqueue_task(create_thumbnail, str(scan.id))
