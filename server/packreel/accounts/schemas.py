@@ -10,11 +10,11 @@ from packreel.api.schemas import Name, PartialUpdate, Schema, reject_control_cha
 
 MAX_PASSWORD_LENGTH = 128
 
-list_time_zones = cache(available_timezones)
+get_time_zone_names = cache(available_timezones)
 
 
 def validate_time_zone(name: str) -> str:
-    if name not in list_time_zones():
+    if name not in get_time_zone_names():
         raise ValueError("must be an IANA time zone, such as Asia/Jakarta")
     return name
 

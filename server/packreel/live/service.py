@@ -88,11 +88,11 @@ def report_state(is_caller: ColumnElement[bool], report: LiveStateReport) -> Liv
 
 def expire_sessions() -> None:
     """Fail the sessions whose phone has stopped reporting, and close those that were unpaired."""
-    is_silent = LiveSessionRow.updated_at < get_current_time() - REPORT_TIMEOUT
+    is_stale = LiveSessionRow.updated_at < get_current_time() - REPORT_TIMEOUT
     is_unpaired = (LiveSessionRow.pairing_id == PairingRow.id) & ~PairingRow.active
     rows = [
         *update_open_sessions(LiveState.OFF, is_unpaired),
-        *update_open_sessions(LiveState.FAILED, is_silent),
+        *update_open_sessions(LiveState.FAILED, is_stale),
     ]
     db.session.commit()
     notify_peers(rows)

@@ -22,5 +22,5 @@ class ShareLinkRow(Base):
     revoked_at: Mapped[datetime | None]
 
 
-def match_live_links() -> ColumnElement[bool]:
+def match_active_links() -> ColumnElement[bool]:
     return ShareLinkRow.revoked_at.is_(None) & (ShareLinkRow.expires_at > get_current_time())

@@ -39,7 +39,7 @@ def create_share_link(scan_id: UUID, json: ShareLinkRequest) -> tuple[ShareLink,
 @validate_route(ShareLinkList)
 def list_share_links(scan_id: UUID) -> ShareLinkList:
     """List the scan's links that are neither expired nor revoked, newest first."""
-    return ShareLinkList(items=service.list_live_links(get_current_user().account_id, scan_id))
+    return ShareLinkList(items=service.list_active_links(get_current_user().account_id, scan_id))
 
 
 @blueprint.delete("/share-links/<uuid:link_id>")
@@ -61,6 +61,6 @@ def look_up_shared_video(json: SharedVideoRequest) -> SharedVideo:
 @blueprint.get("/shared-videos/<uuid:link_id>.mp4")
 @document_file_response("video/mp4")
 def play_shared_video(link_id: UUID) -> Response:
-    """Stream a live link's video by its signed URL, with Range support."""
+    """Stream an active link's video by its signed URL, with Range support."""
     verify_signed_request()
-    return stream_original(service.get_live_link(link_id).scan_id)
+    return stream_original(service.get_active_link(link_id).scan_id)

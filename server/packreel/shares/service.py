@@ -11,7 +11,7 @@ from packreel.auth.principals import UserPrincipal
 from packreel.clock import get_current_time
 from packreel.database import db
 from packreel.scans.views import get_scan
-from packreel.shares.models import ShareLinkRow, match_live_links
+from packreel.shares.models import ShareLinkRow, match_active_links
 from packreel.shares.schemas import SharedVideo, ShareLink
 from packreel.shares.tokens import create_page_url, parse_token
 from packreel.videos.queries import describe_original, get_stored_video, lock_stored_video
@@ -30,11 +30,11 @@ def create_link(user: UserPrincipal, scan_id: UUID, lifetime_days: int) -> Share
     return convert_link(link)
 
 
-def list_live_links(account_id: UUID, scan_id: UUID) -> list[ShareLink]:
+def list_active_links(account_id: UUID, scan_id: UUID) -> list[ShareLink]:
     scan = get_scan(account_id, scan_id)
     links = db.session.scalars(
         select(ShareLinkRow)
-        .where(ShareLinkRow.scan_id == scan.id, match_live_links())
+        .where(ShareLinkRow.scan_id == scan.id, match_active_links())
         .order_by(ShareLinkRow.created_at.desc())
     )
     return [convert_link(link) for link in links]
@@ -58,7 +58,7 @@ def revoke_link(account_id: UUID, link_id: UUID) -> None:
     db.session.commit()
 
 
-def get_live_link(link_id: UUID) -> ShareLinkRow:
+def get_active_link(link_id: UUID) -> ShareLinkRow:
     """The caller has verified a signature over `link_id`, so a missing row has expired."""
     link = db.session.get(ShareLinkRow, link_id)
     if link is None or link.expires_at <= get_current_time():
@@ -72,7 +72,7 @@ def get_shared_video(token: str) -> SharedVideo:
     link_id = parse_token(token)
     if link_id is None:
         raise ApiError(404, ErrorCode.NOT_FOUND, "token is not a share link's token")
-    link = get_live_link(link_id)
+    link = get_active_link(link_id)
     scan = get_scan(link.account_id, link.scan_id)
     video = get_stored_video(link.scan_id)
     return SharedVideo(

@@ -113,7 +113,7 @@ def test_job_deletes_only_expired_links(app, supervisor, scan, look_up, token, r
         assert db.session.scalar(text("SELECT count(*) FROM share_links")) == 1
 
 
-def test_list_has_the_live_links_with_their_urls(supervisor, scan, link, clock):
+def test_list_has_the_active_links_with_their_urls(supervisor, scan, link, clock):
     path = f"/scans/{scan['id']}/share-links"
     supervisor.http.post(path, json={"lifetimeDays": 1})
     supervisor.http.delete(f"/share-links/{supervisor.http.post(path, json={}).json['id']}")
