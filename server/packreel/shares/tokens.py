@@ -4,6 +4,7 @@ import hmac
 import re
 from uuid import UUID
 
+from packreel.settings import get_settings
 from packreel.signing import compute_signature
 
 # Hex digits survive chat apps, which cut a URL at a trailing `-` or `_`.
