@@ -9,6 +9,9 @@ import { isStrayBarcode } from './strayBarcodes';
 const READ_WINDOW_MS = 1500;
 /** The time for which a label must be unseen before another code can be accepted. */
 const LABEL_GAP_MS = 500;
+export const HEARTBEAT_INTERVAL_MS = 200;
+/** A heartbeat that is later than this means that the JavaScript thread was blocked. */
+const MAX_HEARTBEAT_DELAY_MS = 200;
 
 /** `offer` asks the packer to confirm the code; `refuse` is for a code that fails `parseCode`. */
 type ReadDecision = { type: 'ignore' } | { type: 'accept' | 'offer' | 'refuse'; code: string };
@@ -47,6 +50,7 @@ export class LabelReader {
   private readonly sightings = new Map<string, Sighting>();
   private label: Label | null = null;
   private pausedAt: number | null = null;
+  private lastHeartbeatAt: number | null = null;
 
   read(barcode: Barcode, context: ReadContext): ReadDecision {
     const { now } = context;
@@ -54,6 +58,7 @@ export class LabelReader {
     if (parseCheckInUrl(code) !== null) return IGNORE;
 
     this.resume(now);
+    this.excludeStall(now);
     const key = getCodeKey(code);
     const sighting = this.recordSighting(key, now);
     const { label } = this;
@@ -88,6 +93,7 @@ export class LabelReader {
 
   /** Starts a new label. Call it for a code that the packer typed or confirmed. */
   accept(code: string, { now, commandType }: Omit<ReadContext, 'openScanCode'>): void {
+    this.excludeStall(now);
     for (const [key, sighting] of this.sightings) {
       if (this.label?.keys.has(key)) sighting.isScanned = true;
     }
@@ -105,17 +111,42 @@ export class LabelReader {
 
   /** Marks the start of a period without reads, during which no code goes out of view. */
   pause(now: number): void {
+    this.excludeStall(now);
     this.pausedAt ??= now;
+    this.lastHeartbeatAt = null;
   }
 
   resume(now: number): void {
-    const { pausedAt, label, sightings } = this;
+    const { pausedAt, sightings } = this;
     if (pausedAt === null) return;
-    for (const entry of label ? [label, ...sightings.values()] : sightings.values()) {
+    for (const entry of this.listSeenEntries()) {
       if (pausedAt - entry.lastSeenAt < READ_WINDOW_MS) entry.lastSeenAt = now;
     }
     for (const sighting of sightings.values()) sighting.isReported = false;
     this.pausedAt = null;
+  }
+
+  /** Call it every `HEARTBEAT_INTERVAL_MS`, so that a stall can be told from an empty view. */
+  recordHeartbeat(now: number): void {
+    this.excludeStall(now);
+    if (this.pausedAt === null) this.lastHeartbeatAt = now;
+  }
+
+  /**
+   * Doesn't count the time by which a heartbeat is overdue as time out of view. Reads call it too,
+   * because one that was queued during the stall can run before the heartbeat.
+   */
+  private excludeStall(now: number): void {
+    if (this.lastHeartbeatAt === null) return;
+    const stallMs = now - this.lastHeartbeatAt - HEARTBEAT_INTERVAL_MS;
+    this.lastHeartbeatAt = now;
+    if (stallMs <= MAX_HEARTBEAT_DELAY_MS) return;
+    for (const entry of this.listSeenEntries()) entry.lastSeenAt += stallMs;
+  }
+
+  private listSeenEntries(): (Label | Sighting)[] {
+    const sightings = [...this.sightings.values()];
+    return this.label ? [this.label, ...sightings] : sightings;
   }
 
   private recordSighting(key: string, now: number): Sighting {

@@ -37,3 +37,7 @@ export function setReadingPaused(isPaused: boolean): AppThunk {
   return (_dispatch, _getState, { labelReader }) =>
     isPaused ? labelReader.pause(Date.now()) : labelReader.resume(Date.now());
 }
+
+export function recordReadingHeartbeat(): AppThunk {
+  return (_dispatch, _getState, { labelReader }) => labelReader.recordHeartbeat(Date.now());
+}

@@ -4,8 +4,9 @@ import { useEffect } from 'react';
 import { useServices } from '@/services';
 import { useAppDispatch } from '@/store/hooks';
 
+import { HEARTBEAT_INTERVAL_MS } from './LabelReader';
 import { offerDismissed } from './scanSlice';
-import { setReadingPaused } from './scanThunks';
+import { recordReadingHeartbeat, setReadingPaused } from './scanThunks';
 
 /** Tells the label reader when it gets no reads, so that it doesn't take a label to have left. */
 export function useReadingPauses(): void {
@@ -18,7 +19,9 @@ export function useReadingPauses(): void {
     const unsubscribe = appState.subscribe((isForeground) =>
       dispatch(setReadingPaused(!isForeground)),
     );
+    const timer = setInterval(() => dispatch(recordReadingHeartbeat()), HEARTBEAT_INTERVAL_MS);
     return () => {
+      clearInterval(timer);
       unsubscribe();
       dispatch(setReadingPaused(true));
       dispatch(offerDismissed());

@@ -141,6 +141,53 @@ describe('one label is one scan', () => {
   });
 });
 
+describe('a stalled JavaScript thread', () => {
+  function runHeartbeats(reader: LabelReader, start: number, end: number) {
+    for (let now = start; now <= end; now += 200) reader.recordHeartbeat(now);
+  }
+
+  /** Returns a reader that scanned `A1` at 0 and had its last heartbeat at `stalledAt`. */
+  function createStalledReader(stalledAt = 0) {
+    const reader = new LabelReader();
+    runReads([[0, 'A1']], { reader });
+    runHeartbeats(reader, 0, stalledAt);
+    return reader;
+  }
+
+  it('does not scan a label again whose read arrives before the late heartbeat', () => {
+    const reader = createStalledReader();
+
+    expect(runReads([[5000, 'A1']], { reader })).toEqual([]);
+  });
+
+  it('does not scan a label again whose read arrives after the late heartbeat', () => {
+    const reader = createStalledReader();
+    runHeartbeats(reader, 5000, 5400);
+
+    expect(runReads([[5500, 'A1']], { reader })).toEqual([]);
+  });
+
+  it('scans a label again that had left before the stall', () => {
+    const reader = createStalledReader(2000);
+
+    expect(runReads([[5000, 'A1']], { reader })).toEqual(['5000 accept A1']);
+  });
+
+  it('scans the next label after the stall', () => {
+    const reader = createStalledReader();
+
+    expect(runReads(createReads(5000, 5800, 'B2'), { reader })).toEqual(['5400 accept B2']);
+  });
+
+  it('does not take a pause for a stall', () => {
+    const reader = createStalledReader(2000);
+    reader.pause(2000);
+    runHeartbeats(reader, 30_000, 30_200);
+
+    expect(runReads([[60_000, 'A1']], { reader })).toEqual(['60000 accept A1']);
+  });
+});
+
 describe('reopening Scan', () => {
   function createReopenedReader(pausedAt: number) {
     const reader = new LabelReader();

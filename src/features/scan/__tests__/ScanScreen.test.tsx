@@ -162,6 +162,16 @@ describe('camera reads', () => {
     expect(fakeCamera.props).toBe(propsBefore);
   });
 
+  it('do not scan a label again after the app has stalled for 3 s', async () => {
+    const { server } = await renderRecording();
+    await advanceApp(400);
+
+    jest.setSystemTime(Date.now() + 3000);
+    await readCode(CODE);
+
+    expect(server.scans).toHaveLength(1);
+  });
+
   it('offer a stray barcode, and scan it only on request', async () => {
     const { server } = await renderRecording();
     await advanceApp(2000);
