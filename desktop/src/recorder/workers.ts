@@ -4,6 +4,7 @@ import type { RunSession } from './capture/Camera';
 import type { CaptureEngine, WriteEvent } from './capture/CaptureEngine';
 import type { OverlaySettings } from './capture/overlayText';
 import type { writeVideo } from './clips/writeVideo';
+import { getPcClockOffsetMs } from './localTime';
 
 /** Frames that the camera may queue while the capture worker is busy. */
 const FRAME_QUEUE_SIZE = 30;
@@ -27,7 +28,7 @@ export async function startWorkers(
   });
   const RemoteCaptureEngine = wrap<typeof CaptureEngine>(captureWorker);
   const capture = await Promise.race([
-    new RemoteCaptureEngine(overlaySettings, proxy(onWriteEvent)),
+    new RemoteCaptureEngine(getPcClockOffsetMs(), overlaySettings, proxy(onWriteEvent)),
     rejectOnError(captureWorker),
     rejectOnError(finalizeWorker),
   ]);

@@ -1,5 +1,6 @@
 import { isStorageFullError, openClipFile } from '../clips/clipFiles';
-import type { Interruption } from '../clips/timeline';
+import type { ClipEnd, Interruption } from '../clips/timeline';
+import { alignLocalTime, getLocalTime } from '../localTime';
 import { Observable } from '../Observable';
 import { CaptureSession, type SessionEndReason } from './CaptureSession';
 import { ClipWriter } from './ClipWriter';
@@ -15,16 +16,18 @@ export class CaptureEngine {
   private readonly buffer = new PacketBuffer();
   private readonly writers = new Map<string, ClipWriter>();
   private readonly overlay: Overlay;
-  /** Capture time of the newest packet; infinite while no session can add one. */
+  /** No further packet will be older than this; infinite while no session can add one. */
   private readonly encodedUntil = new Observable(Infinity);
   private sessionCount = 0;
   private activeSessionId: number | null = null;
   private hasLoadedFonts = false;
 
   constructor(
+    pageClockOffsetMs: number,
     overlaySettings: OverlaySettings,
     private readonly onWriteEvent: (eventId: string, event: WriteEvent) => void,
   ) {
+    alignLocalTime(pageClockOffsetMs);
     this.overlay = new Overlay(overlaySettings);
   }
 
@@ -49,6 +52,7 @@ export class CaptureEngine {
       this.writers.forEach((writer) => writer.append(bufferedPacket));
       this.encodedUntil.set(packet.capturedAt);
     });
+    this.encodedUntil.set(getLocalTime());
     const reason = await session.run(frames);
     this.activeSessionId = null;
     this.encodedUntil.set(Infinity);
@@ -74,9 +78,9 @@ export class CaptureEngine {
       .forEach((packet) => writer.append(packet));
   }
 
-  /** Closes the log once the frames up to `endsAt` have left the encoder. */
-  async closeClip(eventId: string, endsAt: number): Promise<void> {
-    await this.encodedUntil.waitUntil((time) => time >= endsAt);
+  /** Closes the log once the frames up to `end` have left the encoder, or at once after a fault. */
+  async closeClip(eventId: string, end: ClipEnd): Promise<void> {
+    if (!end.interruption) await this.encodedUntil.waitUntil((time) => time >= end.at);
     this.writers.get(eventId)?.close();
     this.writers.delete(eventId);
   }

@@ -21,6 +21,8 @@ import type { writeVideo } from './writeVideo';
 
 const TICK_INTERVAL_MS = 250;
 const MAX_FINALIZE_DELAY_MS = 30_000;
+/** Counts the errors other than a full disk or a locked file, which are retried without limit. */
+const MAX_FINALIZE_ERROR_COUNT = 3;
 /** After a crash, a clip keeps everything that reached its log. */
 const CRASH_END: ClipEnd = { at: Infinity, interruption: 'recorder_error' };
 
@@ -28,7 +30,7 @@ interface ClipRecorderOptions {
   index: ClipIndex;
   capture: {
     openClip(eventId: string, scannedAt: number): Promise<void>;
-    closeClip(eventId: string, endsAt: number): Promise<void>;
+    closeClip(eventId: string, end: ClipEnd): Promise<void>;
   };
   writeVideo: typeof writeVideo;
   removeClipFile: typeof removeClipFile;
@@ -51,11 +53,11 @@ export class ClipRecorder {
   /** Finishes what the previous page load left undone, and starts enforcing deadlines. */
   start(): void {
     for (const clip of this.options.index.clips.get()) {
-      if (!isFinalStatus(clip.status)) void this.finalize(clip, clip.end ?? CRASH_END);
+      if (!isFinalStatus(clip.status)) void this.finalizeClip(clip, clip.end ?? CRASH_END);
       if (clip.status === 'saved') void this.options.removeClipFile(clip.eventId, 'log');
       if (clip.isUploaded) void this.options.removeClipFile(clip.eventId, 'mp4');
     }
-    setInterval(() => this.advance(), TICK_INTERVAL_MS);
+    setInterval(() => this.advanceTimeline(), TICK_INTERVAL_MS);
   }
 
   /** Starts the clip of a scan. A repeated `eventId` is ignored. */
@@ -70,14 +72,14 @@ export class ClipRecorder {
     const timeline = addScan(this.timeline.get(), { eventId, scannedAt, limitAt }, getLocalTime());
     this.timeline.set(timeline);
     if (findOpenSpan(timeline)?.eventId !== eventId) void this.setStatus(eventId, 'stopped');
-    this.advance();
+    this.advanceTimeline();
   }
 
   /** Ends the named clip at `stoppedAt`, in local time. Other clips are unaffected. */
   stop(eventId: string, stoppedAt: number): void {
     this.timeline.set(endSpan(this.timeline.get(), eventId, stoppedAt));
     void this.setStatus(eventId, 'stopped');
-    this.advance();
+    this.advanceTimeline();
   }
 
   /** Returns false if nothing is recording. */
@@ -101,10 +103,10 @@ export class ClipRecorder {
     }
     if (event === 'storage_full') this.isStorageFull.set(true);
     this.timeline.set(endSpan(this.timeline.get(), eventId, getLocalTime(), event));
-    this.advance();
+    this.advanceTimeline();
   }
 
-  private advance(): void {
+  private advanceTimeline(): void {
     const now = getLocalTime();
     let timeline = this.timeline.get();
     const openSpan = findOpenSpan(timeline);
@@ -116,29 +118,32 @@ export class ClipRecorder {
     }
     const result = closeDueSpans(timeline, now);
     this.timeline.set(result.timeline);
-    result.closed.forEach(({ eventId, end }) => void this.close(eventId, end));
+    result.closed.forEach(({ eventId, end }) => void this.closeClip(eventId, end));
   }
 
-  private async close(eventId: string, end: ClipEnd): Promise<void> {
+  private async closeClip(eventId: string, end: ClipEnd): Promise<void> {
     const { index, capture } = this.options;
     void index.update(eventId, { end });
     await this.pendingOpens.get(eventId);
     this.pendingOpens.delete(eventId);
-    await capture.closeClip(eventId, end.at);
+    await capture.closeClip(eventId, end);
     const clip = index.find(eventId);
-    if (clip) await this.finalize(clip, end);
+    if (clip) await this.finalizeClip(clip, end);
   }
 
-  /** Retries while the disk is full, since uploads free it and the log holds the only copy. */
-  private async finalize(clip: Clip, end: ClipEnd): Promise<void> {
+  /** Retries, since the log holds the only copy and uploads free a full disk. */
+  private async finalizeClip(clip: Clip, end: ClipEnd): Promise<void> {
     const backoff = new Backoff(MAX_FINALIZE_DELAY_MS);
+    let errorCount = 0;
     for (;;) {
       try {
         return await this.saveVideo(clip, end);
       } catch (error) {
         console.error(`Finalizing clip ${clip.eventId} failed`, error);
         if (isStorageFullError(error)) this.isStorageFull.set(true);
-        else if (!isFileLockedError(error)) return this.fail(clip.eventId, 'recorder_error');
+        else if (!isFileLockedError(error)) errorCount += 1;
+        if (errorCount === MAX_FINALIZE_ERROR_COUNT)
+          return this.failClip(clip.eventId, 'recorder_error');
         await backoff.wait();
       }
     }
@@ -157,12 +162,12 @@ export class ClipRecorder {
       });
       if (!isStored) return;
     } else {
-      this.fail(eventId, end.interruption ?? 'no_footage');
+      this.failClip(eventId, end.interruption ?? 'no_footage');
     }
     await this.options.removeClipFile(eventId, 'log');
   }
 
-  private fail(eventId: string, failureReason: FailureReason): void {
+  private failClip(eventId: string, failureReason: FailureReason): void {
     this.options.onFootageLost();
     void this.setStatus(eventId, 'failed', { failureReason });
   }

@@ -13,7 +13,7 @@ export interface Cut<Frame> {
 
 /**
  * Selects the logged frames that belong to a clip and times them from its first frame. Returns
- * null if none of them shows the time of the scan or later.
+ * null if there is none, or if the last one precedes `scannedAt` by more than `MAX_GAP_MS`.
  */
 export function cutClip<Frame extends Pick<PacketInfo, 'capturedAt'>>(
   loggedFrames: readonly Frame[],

@@ -50,13 +50,15 @@ export class Reporter {
 
   private listReportableClips(): Clip[] {
     const { index, workstationId } = this.options;
-    return index.clips.get().filter((it) => it.workstationId === workstationId && !it.rejection);
+    return index.clips
+      .get()
+      .filter((clip) => clip.workstationId === workstationId && !clip.rejection);
   }
 
   /** The server may have failed the open clips while it heard nothing, so they are repeated. */
   private handleConnectionChange(): void {
     this.sentStatuses.clear();
-    for (const clip of this.listReportableClips().filter((it) => !isFinalStatus(it.status))) {
+    for (const clip of this.listReportableClips().filter(({ status }) => !isFinalStatus(status))) {
       void this.options.index.update(clip.eventId, { confirmedStatus: null });
     }
     this.flush();
@@ -69,11 +71,19 @@ export class Reporter {
       const lastStatus = this.sentStatuses.get(clip.eventId) ?? clip.confirmedStatus;
       if (clip.isRegistered && clip.status !== lastStatus) void this.sendStatus(clip);
     }
-    const unregisteredClips = clips.filter((clip) => !clip.isRegistered);
-    const nextClip =
-      unregisteredClips.find((it) => this.getFailureCount(it) < MAX_BLOCKING_FAILURE_COUNT) ??
-      unregisteredClips.toSorted((a, b) => this.getFailureCount(a) - this.getFailureCount(b))[0];
-    if (nextClip && !this.isRegistering) void this.register(nextClip);
+    const nextClip = this.selectClipToRegister(clips);
+    if (nextClip && !this.isRegistering) void this.registerScan(nextClip);
+  }
+
+  /** The oldest unregistered clip that may still block the others, or else the least failed one. */
+  private selectClipToRegister(clips: Clip[]): Clip | undefined {
+    const candidates = clips.filter((clip) => !clip.isRegistered);
+    return (
+      candidates.find((clip) => this.getFailureCount(clip) < MAX_BLOCKING_FAILURE_COUNT) ??
+      candidates.toSorted(
+        (first, second) => this.getFailureCount(first) - this.getFailureCount(second),
+      )[0]
+    );
   }
 
   private async sendStatus(clip: Clip): Promise<void> {
@@ -86,7 +96,7 @@ export class Reporter {
     if (changes) void this.options.index.update(eventId, changes);
   }
 
-  private async register(clip: Clip): Promise<void> {
+  private async registerScan(clip: Clip): Promise<void> {
     const { eventId, code, commandType, createdAt } = clip;
     this.isRegistering = true;
     const changes = await this.options.api

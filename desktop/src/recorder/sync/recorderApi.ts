@@ -6,7 +6,7 @@ import type { RecorderProtocol } from '@/api/socketProtocol';
 import type { ScanEvent, Schemas } from '@/api/types';
 
 /**
- * The server handles a socket's reports one at a time, and a disconnect fails them at once. A
+ * The server handles a socket's scans and statuses one at a time, and a disconnect fails them at once. A
  * short timeout would only add repeats to the queue of a server that is already slow.
  */
 const REPORT_TIMEOUT_MS = 60_000;
@@ -38,7 +38,7 @@ export interface RecorderApi {
 
 export function createRecorderApi(socket: RecorderSocket, http: AxiosInstance): RecorderApi {
   return {
-    registerScan: (request) => socket.request('scan', request),
+    registerScan: (request) => socket.request('scan', request, REPORT_TIMEOUT_MS),
     reportStatus: (report) => socket.request('status', report, REPORT_TIMEOUT_MS),
     createCheckInCode: async () =>
       (await http.post<Schemas['CheckInCode']>('/check-in-codes')).data,

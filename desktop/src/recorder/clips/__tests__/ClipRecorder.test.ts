@@ -145,6 +145,17 @@ test('a full disk ends the clip, which is saved as partial once there is space',
   expect(recorder.isStorageFull.get()).toBe(false);
 });
 
+test('a clip is saved complete after one failed attempt to write its MP4', async () => {
+  const { recorder, index, writeVideo, record, waitForStatus } = await startRecorder();
+  writeVideo.mockRejectedValueOnce(new Error('read failed'));
+  record('a');
+
+  recorder.stopOpenClip();
+  await waitForStatus('saved');
+
+  expect(index.find('a').video.isPartial).toBe(false);
+});
+
 test('a clip whose MP4 cannot be written fails and keeps its log', async () => {
   const { recorder, index, writeVideo, removeClipFile, record, waitForStatus } =
     await startRecorder();

@@ -119,6 +119,16 @@ test('a scan stays open until the server acknowledges its final status', async (
   expect(getReports()).toEqual(['a saved', 'a saved']);
 });
 
+test('a clip whose final status was refused is marked as rejected', async () => {
+  const { index, api, isConnected } = await startReporter([buildSavedClip('a')]);
+  api.reportStatus.mockRejectedValue(createRequestError('not_found'));
+
+  isConnected.set(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(index.find('a').rejection).toBe('not_found');
+});
+
 test('a reconnect repeats recording for the open clip only', async () => {
   const { isConnected, getReports } = await startReporter([
     buildSavedClip('done', { confirmedStatus: 'saved' }),
