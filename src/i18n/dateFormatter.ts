@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 
 import type { Language } from '../api/types';
 import { CALENDARS } from './calendars';
+import { resolveTimeZone } from './resolveTimeZone';
 
 /** An ISO 8601 string or epoch milliseconds. */
 type Instant = string | number;
@@ -42,7 +43,7 @@ export function createDateFormatter({
   const calendar = CALENDARS[language];
   // Only numeric fields are read, because Hermes's support for offset names differs by platform.
   const numericFormat = new Intl.DateTimeFormat('en-US', {
-    timeZone,
+    timeZone: resolveTimeZone(timeZone),
     year: 'numeric',
     month: 'numeric',
     day: 'numeric',

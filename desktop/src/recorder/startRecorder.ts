@@ -1,4 +1,5 @@
 import type { WorkstationFault } from '@/api/types';
+import { resolveTimeZone } from '@/i18n/resolveTimeZone';
 
 import { Camera } from './capture/Camera';
 import type { OverlaySettings } from './capture/overlayText';
@@ -53,7 +54,7 @@ export async function startRecorder(
 
   const overlaySettings = deriveObservable([installation, clock.offsetMs], () => ({
     workstationName: installation.get().workstation.name,
-    timeZone: installation.get().account.timeZone,
+    timeZone: resolveTimeZone(installation.get().account.timeZone),
     clockOffsetMs: clock.offsetMs.get(),
   }));
   const { capture, runSession, writeVideo } = await startWorkers(

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatBytes } from '@/i18n/formatBytes';
 import { formatDuration } from '@/i18n/formatDuration';
+import { resolveTimeZone } from '@/i18n/resolveTimeZone';
 
 import { Banner } from '../ui/Banner';
 import { LinkButton } from '../ui/Button';
@@ -27,6 +28,7 @@ export function SharedVideoView({ video, onPlaybackError }: SharedVideoViewProps
   const { formatDate } = useDateFormatter(video.timeZone);
   const videoRef = useRef<HTMLVideoElement>(null);
   const { code, download } = video;
+  const scannedAt = new TZDate(video.scannedAt, resolveTimeZone(video.timeZone));
   return (
     <main className={styles.content}>
       <h1 className={styles.heading}>
@@ -52,7 +54,7 @@ export function SharedVideoView({ video, onPlaybackError }: SharedVideoViewProps
           <Fact label={t('scanType')}>{t(`domain:commandTypes.${video.commandType}`)}</Fact>
           <Fact label={t('scannedAt')}>
             {/* In the format of the time in the picture, so that the two can be compared. */}
-            {format(new TZDate(video.scannedAt, video.timeZone), 'yyyy-MM-dd HH:mm:ss xxx')}
+            {format(scannedAt, 'yyyy-MM-dd HH:mm:ss xxx')}
           </Fact>
           <Fact label={t('duration')}>{formatDuration(Math.round(video.durationSec))}</Fact>
           <Fact label={t('hash')} hint={t('hashHint')}>

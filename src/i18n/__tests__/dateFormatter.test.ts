@@ -23,6 +23,12 @@ describe('createDateFormatter', () => {
     expect(createFormatter().formatTimeWithSeconds('2027-01-10T17:00:05Z')).toBe('00:00:05');
   });
 
+  it("uses the device's zone in place of one that the device doesn't know", () => {
+    const deviceTime = new Date(2027, 0, 11, 9, 41).getTime();
+
+    expect(createFormatter('en', 'Europe/Unknown').formatTime(deviceTime)).toBe('09:41');
+  });
+
   it('applies a half-hour offset', () => {
     expect(createFormatter('my', 'Asia/Yangon').formatTime('2027-01-11T00:00:00Z')).toBe('06:30');
   });

@@ -3,7 +3,8 @@ import { format } from 'date-fns/format';
 
 export interface OverlaySettings {
   workstationName: string;
-  timeZone: string;
+  /** Undefined selects the PC's zone. */
+  timeZone: string | undefined;
   /** Server time minus local time. */
   clockOffsetMs: number;
 }
