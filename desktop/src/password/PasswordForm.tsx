@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { toApiError } from '@/api/errors';
@@ -10,6 +9,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Form } from '../ui/FormPage';
 import { PasswordField, TextField } from '../ui/TextField';
+import { useTranslatedForm } from '../ui/useTranslatedForm';
 import { redeemToken } from './passwordApi';
 
 interface PasswordFormProps {
@@ -26,7 +26,9 @@ export function PasswordForm({
   onExpired,
 }: PasswordFormProps): ReactElement {
   const { t, i18n } = useTranslation();
-  const { register, handleSubmit, setError, formState } = useForm<{ newPassword: string }>();
+  const { register, handleSubmit, setError, formState } = useTranslatedForm<{
+    newPassword: string;
+  }>();
   const { errors, isSubmitting } = formState;
 
   const submit = handleSubmit(async ({ newPassword }) => {

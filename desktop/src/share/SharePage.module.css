@@ -8,17 +8,6 @@
   padding: clamp(var(--space-lg), 4vw, 20px);
 }
 
-.header {
-  display: flex;
-  align-items: center;
-  gap: var(--space-md);
-}
-
-.appName {
-  flex: 1;
-  font: var(--font-heading);
-}
-
 .status {
   display: grid;
   flex: 1;

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { type ApiError, isRetryableError } from '@/api/errors';
 import { getErrorMessage } from '@/api/getErrorMessage';
 
+import { BrandHeader } from '../ui/BrandHeader';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
-import { LanguagePicker } from '../ui/LanguagePicker';
-import { Logo } from '../ui/PageHeader';
 import { Spinner } from '../ui/Spinner';
 import { SharedVideoView } from './SharedVideoView';
 import styles from './SharePage.module.css';
@@ -23,11 +22,7 @@ export function SharePage({ token }: { token: string }): ReactElement {
   return (
     <div className={styles.page}>
       <title>{`${video?.code ?? t('title')} · ${t('common:appName')}`}</title>
-      <header className={styles.header}>
-        <Logo />
-        <span className={styles.appName}>{t('common:appName')}</span>
-        <LanguagePicker />
-      </header>
+      <BrandHeader />
       {video ? (
         <SharedVideoView video={video} onPlaybackError={refresh} />
       ) : (

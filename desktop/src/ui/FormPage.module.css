@@ -6,17 +6,6 @@
   padding: 20px;
 }
 
-.header {
-  display: flex;
-  align-items: center;
-  gap: var(--space-md);
-}
-
-.appName {
-  flex: 1;
-  font: var(--font-heading);
-}
-
 .main {
   display: flex;
   flex-direction: column;

@@ -1,10 +1,9 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BrandHeader } from './BrandHeader';
 import { Card } from './Card';
 import styles from './FormPage.module.css';
-import { LanguagePicker } from './LanguagePicker';
-import { Logo } from './PageHeader';
 
 interface FormPageProps {
   title: string;
@@ -20,11 +19,7 @@ export function FormPage({ title, description, footer, children }: FormPageProps
   return (
     <div className={styles.page}>
       <title>{`${title} · ${t('appName')}`}</title>
-      <header className={styles.header}>
-        <Logo />
-        <span className={styles.appName}>{t('appName')}</span>
-        <LanguagePicker />
-      </header>
+      <BrandHeader />
       <main className={styles.main}>
         <Card className={styles.card}>
           <div className={styles.heading}>

@@ -21,6 +21,10 @@
   overflow-wrap: anywhere;
 }
 
+.appName {
+  font: var(--font-heading);
+}
+
 .controls {
   display: flex;
   flex-wrap: wrap;

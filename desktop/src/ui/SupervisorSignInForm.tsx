@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/getErrorMessage';
@@ -10,6 +9,7 @@ import { Banner } from './Banner';
 import { Button } from './Button';
 import { Form } from './FormPage';
 import { PasswordField, TextField } from './TextField';
+import { useTranslatedForm } from './useTranslatedForm';
 
 interface SupervisorSignInFormProps {
   /** The form stays busy until this settles, and shows its error. The caller owns the session. */
@@ -18,7 +18,8 @@ interface SupervisorSignInFormProps {
 
 export function SupervisorSignInForm({ onSignedIn }: SupervisorSignInFormProps): ReactElement {
   const { t, i18n } = useTranslation(['desktop', 'common']);
-  const { register, handleSubmit, setError, formState } = useForm<Schemas['LoginRequest']>();
+  const { register, handleSubmit, setError, formState } =
+    useTranslatedForm<Schemas['LoginRequest']>();
   const { errors, isSubmitting } = formState;
 
   const submit = handleSubmit(async (credentials) => {

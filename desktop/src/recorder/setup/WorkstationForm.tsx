@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/getErrorMessage';
@@ -10,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { Form } from '../../ui/FormPage';
 import { Select } from '../../ui/Select';
 import { TextField } from '../../ui/TextField';
+import { useTranslatedForm } from '../../ui/useTranslatedForm';
 import type { WorkstationChoice } from './setupApi';
 
 const NEW_WORKSTATION = '';
@@ -29,7 +30,7 @@ export function WorkstationForm({
 }: WorkstationFormProps): ReactElement {
   const { t, i18n } = useTranslation('recorder');
   const initialId = workstations.find(({ id }) => id === previousId)?.id ?? NEW_WORKSTATION;
-  const { control, register, handleSubmit, setError, formState } = useForm({
+  const { control, register, handleSubmit, setError, formState } = useTranslatedForm({
     defaultValues: { workstationId: initialId, name: '' },
   });
   const { field } = useController({ control, name: 'workstationId' });
