@@ -15,6 +15,7 @@ import { getErrorMessage } from '@/api/getErrorMessage';
 import type { DateFormatter } from '@/i18n/dateFormatter';
 import { formatDuration } from '@/i18n/formatDuration';
 
+import { downloadFile } from '../../downloadFile';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { CodeLabel } from '../../ui/CodeLabel';
@@ -115,7 +116,7 @@ function BlockedUpload({ clip, dayKey }: { clip: Clip; dayKey: string }): ReactE
 }
 
 async function downloadVideo(eventId: string, fileName: string): Promise<void> {
-  const href = URL.createObjectURL(await readVideoFile(eventId));
-  Object.assign(document.createElement('a'), { href, download: fileName }).click();
-  URL.revokeObjectURL(href);
+  const url = URL.createObjectURL(await readVideoFile(eventId));
+  downloadFile(url, fileName);
+  URL.revokeObjectURL(url);
 }

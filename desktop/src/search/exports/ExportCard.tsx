@@ -7,6 +7,7 @@ import { getErrorMessage } from '@/api/getErrorMessage';
 import { type ExportRequest, runExport } from '@/api/runExport';
 import type { Download } from '@/api/types';
 
+import { downloadFile } from '../../downloadFile';
 import { IconButton } from '../../ui/Button';
 import { ProgressBar } from '../../ui/ProgressBar';
 import styles from './Exports.module.css';
@@ -31,7 +32,7 @@ export function ExportCard({ http, job, onRetry, onClose }: ExportCardProps): Re
   const [error, setError] = useState<unknown>(null);
 
   const saveFile = useEffectEvent(({ url, fileName }: Download) => {
-    Object.assign(document.createElement('a'), { href: url, download: fileName }).click();
+    downloadFile(url, fileName);
     onClose();
   });
 

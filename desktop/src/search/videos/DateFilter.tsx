@@ -26,7 +26,7 @@ export function DateFilter({ filter, onChange }: DateFilterProps): ReactElement 
   const choice = startDate && endDate ? 'custom' : (range ?? 'all');
   const ranges = q ? [] : RANGES;
 
-  function choose(newChoice: Choice): void {
+  function applyChoice(newChoice: Choice): void {
     const day = newChoice === 'custom' ? getDayKey(Date.now()) : undefined;
     onChange({ range: RANGES.find((name) => name === newChoice), startDate: day, endDate: day });
   }
@@ -43,7 +43,7 @@ export function DateFilter({ filter, onChange }: DateFilterProps): ReactElement 
           ...ranges.map((value) => ({ value, label: t(`filters.ranges.${value}`) })),
           { value: 'custom', label: t('search:filters.customDates') },
         ]}
-        onChange={choose}
+        onChange={applyChoice}
       />
       {startDate && endDate && (
         <div className={styles.dates}>

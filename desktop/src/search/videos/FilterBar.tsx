@@ -25,9 +25,10 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
   const packers = useGetPackersQuery(undefined, { refetchOnFocus: true }).data?.items ?? [];
   const workstations =
     useGetFilterWorkstationsQuery(undefined, { refetchOnFocus: true }).data?.items ?? [];
-  const update = (fields: ScanFilter): void => onChange({ ...filter, ...fields });
+  const updateFilter = (fields: ScanFilter): void => onChange({ ...filter, ...fields });
   // A search covers all dates unless some were chosen on purpose.
-  const search = (text: string): void => update({ q: text || undefined, range: undefined });
+  const setSearchText = (text: string): void =>
+    updateFilter({ q: text || undefined, range: undefined });
 
   return (
     <div role="search" className={styles.bar}>
@@ -42,20 +43,20 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
         spellCheck={false}
         maxLength={MAX_SEARCH_LENGTH}
         value={filter.q ?? ''}
-        onChange={(event) => search(event.target.value)}
+        onChange={(event) => setSearchText(event.target.value)}
         trailing={
           filter.q && (
             <IconButton
               variant="plain"
               icon={X}
               label={t('common:clear')}
-              onClick={() => search('')}
+              onClick={() => setSearchText('')}
             />
           )
         }
       />
       <div className={styles.filters}>
-        <DateFilter filter={filter} onChange={update} />
+        <DateFilter filter={filter} onChange={updateFilter} />
         <OptionalSelect
           label={t('filters.type')}
           allLabel={t('filters.allTypes')}
@@ -64,33 +65,33 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
             label: t(`domain:commandTypes.${value}`),
           }))}
           value={filter.type}
-          onChange={(type) => update({ type })}
+          onChange={(type) => updateFilter({ type })}
         />
         <OptionalSelect
           label={t('search:filters.packer')}
           allLabel={t('search:filters.allPackers')}
           options={packers.map(({ id, displayName }) => ({ value: id, label: displayName }))}
           value={filter.userId}
-          onChange={(userId) => update({ userId })}
+          onChange={(userId) => updateFilter({ userId })}
         />
         <OptionalSelect
           label={t('filters.workstation')}
           allLabel={t('filters.allWorkstations')}
           options={workstations.map(({ id, name }) => ({ value: id, label: name }))}
           value={filter.workstationId}
-          onChange={(workstationId) => update({ workstationId })}
+          onChange={(workstationId) => updateFilter({ workstationId })}
         />
         <ToggleButton
           icon={VideoOff}
           isPressed={Boolean(filter.noVideo)}
-          onClick={() => update({ noVideo: !filter.noVideo || undefined })}
+          onClick={() => updateFilter({ noVideo: !filter.noVideo || undefined })}
         >
           {t('filters.noVideo')}
         </ToggleButton>
         <ToggleButton
           icon={Copy}
           isPressed={Boolean(filter.dup)}
-          onClick={() => update({ dup: !filter.dup || undefined })}
+          onClick={() => updateFilter({ dup: !filter.dup || undefined })}
         >
           {t('filters.duplicates')}
         </ToggleButton>

@@ -5,7 +5,7 @@ import type { ScanFilter } from '@/api/types';
 import { FilterBar } from './FilterBar';
 import { SearchResults } from './SearchResults';
 
-const TYPING_PAUSE_MS = 200;
+const SEARCH_DEBOUNCE_MS = 200;
 
 interface VideosViewProps {
   filter: ScanFilter;
@@ -15,7 +15,7 @@ interface VideosViewProps {
 export function VideosView({ filter, onFilterChange }: VideosViewProps): ReactElement {
   const [appliedFilter, setAppliedFilter] = useState(filter);
   useEffect(() => {
-    const timeout = setTimeout(() => setAppliedFilter(filter), TYPING_PAUSE_MS);
+    const timeout = setTimeout(() => setAppliedFilter(filter), SEARCH_DEBOUNCE_MS);
     return () => clearTimeout(timeout);
   }, [filter]);
 
