@@ -114,8 +114,11 @@ export class FakeRecorder {
 
     if (!this.handledCommands.has(`scan:${eventId}`)) {
       const { acknowledgementDelayMs } = this.options;
-      if (acknowledgementDelayMs) void this.enqueue(() => delay(acknowledgementDelayMs));
-      void this.reportStatus({ eventId, status: 'acknowledged' });
+      // Like the real recorder, it omits `acknowledged` when `recording` follows at once.
+      if (acknowledgementDelayMs) {
+        void this.enqueue(() => delay(acknowledgementDelayMs));
+        void this.reportStatus({ eventId, status: 'acknowledged' });
+      }
       void this.startRecording(eventId, Date.parse(scannedAt));
     }
     if (stoppedAt && this.openScan?.eventId === eventId) {

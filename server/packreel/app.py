@@ -3,7 +3,7 @@
 from importlib import import_module
 from pathlib import Path
 
-from flask import Flask
+from flask import Flask, Response
 from flask_cors import CORS
 from flask_migrate import Migrate
 from socketio import Manager
@@ -16,11 +16,12 @@ from packreel.api.security_headers import add_security_headers
 from packreel.api.validation import reject_form_body, reject_malformed_json
 from packreel.auth.commands import reset_password
 from packreel.auth.throttling import init_throttling
-from packreel.database import db
+from packreel.database import db, end_read_transaction
 from packreel.jobs import init_celery
 from packreel.mail.delivery import init_mail
+from packreel.realtime.handlers import register_handlers
 from packreel.realtime.message_queue import MessageQueueManager
-from packreel.realtime.server import socketio
+from packreel.realtime.server import disable_compression, socketio
 from packreel.settings import Settings, load_settings
 
 MAX_MESSAGE_BYTES = 512 * 1024
@@ -96,9 +97,16 @@ def init_request_handling(app: Flask, settings: Settings) -> None:
     app.before_request(reject_malformed_json)
     app.after_request(finish_request_log)
     app.after_request(add_security_headers)
+    app.after_request(finish_transaction)
     app.register_error_handler(Exception, create_error_response)
     CORS(app, origins=settings.cors_origins, max_age=3600)
     init_throttling(app, settings)
+
+
+def finish_transaction(response: Response) -> Response:
+    if response.status_code < 400:
+        end_read_transaction()
+    return response
 
 
 def trust_proxies(app: Flask, proxy_count: int) -> None:
@@ -120,6 +128,8 @@ def init_socketio(app: Flask, settings: Settings, socket_manager: Manager | None
         cors_allowed_origins="*",
         manage_session=False,
         max_http_buffer_size=MAX_MESSAGE_BYTES,
-        ping_interval=5,
+        ping_interval=10,
         ping_timeout=5,
     )
+    register_handlers(app)
+    app.wsgi_app = disable_compression(app.wsgi_app)  # type: ignore[method-assign,assignment]

@@ -51,6 +51,21 @@ def execute_statement(statement: Executable, **parameters: object) -> CursorResu
     return db.session.connection().execute(statement, parameters)
 
 
+def use_autocommit() -> None:
+    """Omit BEGIN and COMMIT, two round trips, for a transaction of one statement."""
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+
+
+def end_read_transaction() -> None:
+    """Commit after a successful handler, whose last statements may have only read.
+
+    The teardown would roll them back, and on a rollback psycopg discards the connection's prepared
+    statements, so that PostgreSQL must plan each of them again.
+    """
+    if db.session().in_transaction():
+        db.session.commit()
+
+
 def match_any(column: SQLColumnExpression[Any], *members: StrEnum) -> ColumnElement[bool]:
     """Build `column IN (...)` with inline values, so a prepared plan can use a partial index."""
     return column.in_([literal_column(f"'{member.value}'") for member in members])

@@ -3,12 +3,11 @@
 import logging
 
 from flask import Response, jsonify
-from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
-from packreel.api.errors import ApiError, ErrorCode, FieldError
+from packreel.api.errors import ApiError, ErrorCode
 
 logger = logging.getLogger(__name__)
 
@@ -23,12 +22,6 @@ def convert_exception(exception: Exception) -> ApiError:
     match exception:
         case ApiError():
             return exception
-        case ValidationError():
-            details = [
-                FieldError(field=".".join(map(str, item["loc"])), message=item["msg"])
-                for item in exception.errors(include_input=False)
-            ]
-            return ApiError(422, ErrorCode.VALIDATION_FAILED, "request is invalid", details)
         case HTTPException(code=int(status)):
             code = ERROR_CODES_BY_STATUS.get(status, ErrorCode.BAD_REQUEST)
             return ApiError(status, code, exception.description or exception.name)

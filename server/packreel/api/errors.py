@@ -2,6 +2,8 @@
 
 from enum import StrEnum
 
+from pydantic import ValidationError
+
 from packreel.api.schemas import Schema
 
 
@@ -64,6 +66,17 @@ class ApiError(Exception):
         super().__init__(message)
         self.status = status
         self.response = ErrorResponse(code=code, message=message, details=details)
+
+
+class InvalidRequestError(ApiError):
+    """Raised for the caller's input only: any other `ValidationError` is the server's fault."""
+
+    def __init__(self, error: ValidationError) -> None:
+        details = [
+            FieldError(field=".".join(map(str, item["loc"])), message=item["msg"])
+            for item in error.errors(include_input=False)
+        ]
+        super().__init__(422, ErrorCode.VALIDATION_FAILED, "request is invalid", details)
 
 
 class NotFoundError(ApiError):

@@ -9,10 +9,11 @@ from pydantic import BaseModel, ValidationError
 from spectree import Response, SpecTree
 from werkzeug.exceptions import BadRequest, UnsupportedMediaType
 
-from packreel.api.errors import ErrorResponse
+from packreel.api.errors import ErrorResponse, InvalidRequestError
 
 FORM_MIMETYPES = ("application/x-www-form-urlencoded", "multipart/form-data")
 
+Model = TypeVar("Model", bound=BaseModel)
 Route = TypeVar("Route", bound=Callable[..., Any])
 
 
@@ -21,7 +22,7 @@ def raise_validation_error(
 ) -> None:
     """Replace SpecTree's reply, which echoes the input: that can be a password."""
     if isinstance(error, ValidationError):
-        raise error
+        raise InvalidRequestError(error)
 
 
 spec_tree = SpecTree(
@@ -45,6 +46,13 @@ def validate_route(
     default_status = 200 if response_schema else 204
     schemas = {f"HTTP_{status}": response_schema for status in statuses or [default_status]}
     return spec_tree.validate(resp=Response(**schemas))
+
+
+def parse_payload(schema: type[Model], payload: object) -> Model:
+    try:
+        return schema.model_validate(payload)
+    except ValidationError as error:
+        raise InvalidRequestError(error) from None
 
 
 def document_file_response(mimetype: str) -> Callable[[Route], Route]:

@@ -10,11 +10,12 @@ from sqlalchemy.exc import SQLAlchemyError
 from packreel.api.error_handling import convert_exception
 from packreel.api.errors import UnauthorizedError
 from packreel.api.schemas import EmptyPayload
+from packreel.api.validation import parse_payload
 from packreel.auth.models import UserSocketRow
 from packreel.auth.principals import UserPrincipal
 from packreel.auth.tokens import authenticate_token
 from packreel.clock import get_current_time
-from packreel.database import db
+from packreel.database import db, end_read_transaction
 from packreel.pairings.queries import find_device_pairing
 from packreel.realtime import rooms
 from packreel.realtime.handlers import (
@@ -36,6 +37,7 @@ logger = logging.getLogger(__name__)
 def handle_connect(auth: object) -> None:
     try:
         set_connection(open_connection(request.sid, auth))  # type: ignore[attr-defined]
+        end_read_transaction()
     except Exception as exception:
         error = convert_exception(exception).response
         raise HandshakeRefusedError(error.message, error.model_dump(mode="json")) from None
@@ -58,7 +60,7 @@ def get_clock(connection: Connection, payload: EmptyPayload) -> ServerClock:
 def open_connection(socket_id: str, auth: object) -> Connection:
     if not isinstance(auth, dict) or not auth.get("token"):
         raise UnauthorizedError
-    handshake = SocketHandshake.model_validate(auth)
+    handshake = parse_payload(SocketHandshake, auth)
     principal = authenticate_token(handshake.token)
     add_to_room(socket_id, rooms.get_account_room(principal.account_id))
     if isinstance(principal, UserPrincipal):

@@ -1,6 +1,8 @@
 """The Socket.IO server, and the operations that reach a socket in any process."""
 
+from collections.abc import Iterable
 from typing import Any
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask_socketio import SocketIO
 from pydantic import BaseModel
@@ -8,6 +10,18 @@ from pydantic import BaseModel
 NAMESPACE = "/"
 
 socketio = SocketIO()
+
+
+def disable_compression(application: WSGIApplication) -> WSGIApplication:
+    """Decline per-message deflate, which costs CPU time and two zlib buffers for each socket."""
+
+    def call_application(
+        environ: WSGIEnvironment, start_response: StartResponse
+    ) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return application(environ, start_response)
+
+    return call_application
 
 
 def get_server() -> Any:  # noqa: ANN401 - python-socketio has no type information.

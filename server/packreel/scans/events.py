@@ -1,4 +1,5 @@
 from packreel.api.schemas import EmptyPayload
+from packreel.database import use_autocommit
 from packreel.realtime import rooms
 from packreel.realtime.handlers import RecorderConnection, UserConnection, handle_event
 from packreel.realtime.server import add_to_room, remove_from_room
@@ -23,6 +24,7 @@ def create_desktop_scan(connection: RecorderConnection, payload: DesktopScanRequ
 
 @handle_event("status")
 def report_status(connection: RecorderConnection, payload: StatusReport) -> ScanEvent:
+    use_autocommit()
     return status.report_status(connection.workstation, payload)
 
 

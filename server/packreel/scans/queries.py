@@ -9,6 +9,7 @@ from packreel.api.errors import ApiError, ErrorCode, NotFoundError
 from packreel.clock import get_current_time
 from packreel.database import db, execute_statement
 from packreel.scans.codes import get_code_key
+from packreel.scans.enums import ScanStatus
 from packreel.scans.filters import build_conditions
 from packreel.scans.models import PAGE_KEY, ScanRow, ScanStatusChangeRow
 from packreel.scans.schemas import (
@@ -76,17 +77,28 @@ def get_scan_detail(account_id: UUID, scan_id: UUID) -> ScanDetail:
     scan = get_scan(account_id, scan_id)
     if scan.is_deleted:
         raise NotFoundError("scan", scan_id)
+    return ScanDetail(
+        **dict(scan),
+        timeline=get_timeline(scan_id),
+        occurrences=list_occurrences(scan),
+        video=find_video(scan),
+    )
+
+
+def get_timeline(scan_id: UUID) -> list[TimelineEntry]:
     status_changes = db.session.scalars(
         select(ScanStatusChangeRow)
         .filter_by(scan_id=scan_id)
         .order_by(ScanStatusChangeRow.sequence_number)
     )
-    return ScanDetail(
-        **dict(scan),
-        timeline=[TimelineEntry.model_validate(change) for change in status_changes],
-        occurrences=list_occurrences(scan),
-        video=find_video(scan),
-    )
+    timeline: list[TimelineEntry] = []
+    for entry in map(TimelineEntry.model_validate, status_changes):
+        # A recorder that starts at once reports only `recording`, which is also its receipt.
+        is_after_pending = bool(timeline) and timeline[-1].status is ScanStatus.PENDING
+        if is_after_pending and entry.status is ScanStatus.RECORDING:
+            timeline.append(entry.model_copy(update={"status": ScanStatus.ACKNOWLEDGED}))
+        timeline.append(entry)
+    return timeline
 
 
 def list_occurrences(scan: ScanEvent) -> list[ScanEvent]:

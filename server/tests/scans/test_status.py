@@ -15,6 +15,14 @@ def test_timeline_lists_each_status_in_order(phone, recorder, scan):
     assert statuses == ["pending", "acknowledged", "recording", "stopped", "saved"]
 
 
+def test_timeline_shows_the_receipt_that_recording_implies(phone, recorder, scan):
+    recorder.report_status(scan, "recording")
+
+    statuses = [entry["status"] for entry in phone.get_scan(scan)["timeline"]]
+
+    assert statuses == ["pending", "acknowledged", "recording"]
+
+
 def test_phone_receives_the_status_and_duration(phone, recorder, scan):
     recorder.report_status(scan, "saved", videoDurationSec=42)
 

@@ -7,6 +7,7 @@ import type { Observable } from '../Observable';
 import { getRejectionCode, type RecorderApi } from './recorderApi';
 
 const RETRY_INTERVAL_MS = 2000;
+const FIRST_WRITE_TIMEOUT_MS = 250;
 /** After this many failures, a desktop scan stops holding back the later ones. */
 const MAX_BLOCKING_FAILURE_COUNT = 3;
 /** The size limit of `RecorderState.openEventIds`. */
@@ -69,7 +70,8 @@ export class Reporter {
     const clips = this.listReportableClips();
     for (const clip of clips) {
       const lastStatus = this.sentStatuses.get(clip.eventId) ?? clip.confirmedStatus;
-      if (clip.isRegistered && clip.status !== lastStatus) void this.sendStatus(clip);
+      const isDue = clip.status !== lastStatus && !this.isAboutToRecord(clip);
+      if (clip.isRegistered && isDue) void this.sendStatus(clip);
     }
     const nextClip = this.selectClipToRegister(clips);
     if (nextClip && !this.isRegistering) void this.registerScan(nextClip);
@@ -84,6 +86,11 @@ export class Reporter {
         (first, second) => this.getFailureCount(first) - this.getFailureCount(second),
       )[0]
     );
+  }
+
+  /** `recording` implies `acknowledged`, so waiting for it saves the server a write per scan. */
+  private isAboutToRecord({ status, statusChangedAt }: Clip): boolean {
+    return status === 'acknowledged' && this.getAgeMs(statusChangedAt) < FIRST_WRITE_TIMEOUT_MS;
   }
 
   private async sendStatus(clip: Clip): Promise<void> {

@@ -97,14 +97,24 @@ test.each(['internal_error', 'invalid_code'])(
   },
 );
 
-test("a phone's scan is acknowledged while a backlog of desktop scans waits", async () => {
+test("a phone's scan is reported while a backlog of desktop scans waits", async () => {
   const { index, api, isConnected, getReports } = await startReporter([buildDesktopClip('old', 0)]);
   api.registerScan.mockReturnValue(new Promise(() => {}));
   isConnected.set(true);
 
-  void index.add(buildClip('fresh', { createdAt: 60_000 }));
+  void index.add(buildClip('fresh', { createdAt: 60_000, status: 'recording' }));
 
-  expect(getReports()).toEqual(['fresh acknowledged']);
+  expect(getReports()).toEqual(['fresh recording']);
+});
+
+test('acknowledged is omitted when recording follows at once', async () => {
+  const { index, isConnected, getReports } = await startReporter();
+  isConnected.set(true);
+
+  void index.add(buildClip('a', { statusChangedAt: 60_000 }));
+  void index.update('a', { status: 'recording' });
+
+  expect(getReports()).toEqual(['a recording']);
 });
 
 test('a scan stays open until the server acknowledges its final status', async () => {
