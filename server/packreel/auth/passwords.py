@@ -1,5 +1,7 @@
 """Password hashing. bcrypt runs on a thread, since it would stall every socket."""
 
+import os
+import sys
 import unicodedata
 from functools import cache
 
@@ -17,8 +19,12 @@ def create_context(rounds: int) -> CryptContext:
 
 @cache
 def get_hashing_pool() -> ThreadPool:
-    """One thread, so that a whole shift signing in leaves CPU time for the scans."""
-    return ThreadPool(1)
+    """One thread at the lowest priority, so that a whole shift signing in delays no scan."""
+    pool = ThreadPool(1)
+    # Only Linux applies this to the calling thread and not to the whole process.
+    if sys.platform == "linux":
+        pool.spawn(os.nice, 19)
+    return pool
 
 
 def normalize_password(password: str) -> str:

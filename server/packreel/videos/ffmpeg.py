@@ -13,7 +13,7 @@ INVALID_INPUT_EXIT_CODE = 1
 CPU_TIME_LIMIT_SEC = 60 * 60
 THREAD_COUNT = 2
 # When it competes with the API for a core, ffmpeg gets about a tenth of the CPU time.
-NICENESS = 10
+LOW_PRIORITY = ("nice", "-n", "10")
 THUMBNAIL_WIDTH = 480
 # Forcing the demuxer keeps a playlist that is disguised as a video from naming other files.
 MP4_INPUT = ("-v", "error", "-f", "mp4", "-i")
@@ -49,7 +49,9 @@ def probe_video(path: Path) -> ProbeResult | None:
     entries = "stream=codec_name,width,height:format=duration"
     options = ["-select_streams", "v:0", "-show_entries", entries, "-of", "json"]
     process = subprocess.run(
-        ["ffprobe", *options, *MP4_INPUT, path], capture_output=True, timeout=PROBE_TIMEOUT_SEC
+        [*LOW_PRIORITY, "ffprobe", *options, *MP4_INPUT, path],
+        capture_output=True,
+        timeout=PROBE_TIMEOUT_SEC,
     )
     if process.returncode not in (0, INVALID_INPUT_EXIT_CODE):
         message = process.stderr.decode(errors="replace")
@@ -70,7 +72,7 @@ def run_ffmpeg(
     """
     threads = ("-threads", str(THREAD_COUNT))
     command = [
-        *("nice", "-n", str(NICENESS), "ffmpeg", "-timelimit", str(CPU_TIME_LIMIT_SEC)),
+        *(*LOW_PRIORITY, "ffmpeg", "-timelimit", str(CPU_TIME_LIMIT_SEC)),
         *("-nostdin", "-y", "-progress", "pipe:1", "-filter_threads", "1"),
         *(*threads, *arguments, *threads, output_path.name),
     ]
