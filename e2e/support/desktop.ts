@@ -14,6 +14,10 @@ import { DESK_CAMERA, FakeCamera } from './FakeCamera';
 
 export const DESKTOP_VIEWPORT = { width: 1366, height: 768 };
 const INSTALLATION_KEY = 'packreel.recorder.installation';
+/** Chromium names a fake camera by its file's path, which would show in screenshots. */
+const NAME_CAMERA = `if (window.MediaDeviceInfo) {
+  Object.defineProperty(MediaDeviceInfo.prototype, 'label', { value: 'Overhead camera' });
+}`;
 
 export interface Desktop {
   page: Page;
@@ -46,6 +50,7 @@ export async function launchDesktop(
     permissions: ['camera', 'clipboard-read', 'clipboard-write'],
     ...contextOptions,
   });
+  await context.addInitScript(NAME_CAMERA);
   const page = context.pages()[0] ?? (await context.newPage());
   if (installation) {
     await page.goto('/health');
