@@ -126,6 +126,7 @@ test('a clip that was recording when the browser was killed is saved after a res
   recorder,
 }) => {
   const { packer } = recorder;
+  await recorder.browser.waitForStoredSetup();
   await packer.createScan('SPXVN048213577301');
   await waitForFrames(recorder.page, 3 * FRAME_RATE);
   const lastCounter = await readPreviewCounter(recorder.page);

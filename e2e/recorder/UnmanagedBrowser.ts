@@ -1,5 +1,6 @@
 import { chromium, type Browser, type Page } from '@playwright/test';
 import getPort from 'get-port';
+import { globSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { ManagedProcess } from '../../dev/stack/ManagedProcess';
@@ -20,6 +21,7 @@ export class UnmanagedBrowser {
   private constructor(
     private readonly process: ManagedProcess,
     private readonly url: string,
+    private readonly directory: string,
     private connection: Connection,
   ) {}
 
@@ -46,7 +48,7 @@ export class UnmanagedBrowser {
     const process = new ManagedProcess({ command, logPath }).start();
     const url = `http://127.0.0.1:${port}`;
     await waitUntil('Chromium accepts connections', () => isResponding(`${url}/json/version`));
-    return new UnmanagedBrowser(process, url, await connect(url));
+    return new UnmanagedBrowser(process, url, directory, await connect(url));
   }
 
   /**
@@ -81,6 +83,14 @@ export class UnmanagedBrowser {
     const service = (await this.listProcesses()).find(({ type }) => type.includes('VideoCapture'));
     if (!service) throw new Error('Chromium has no video capture process');
     process.kill(service.id, signal);
+  }
+
+  /** Chromium writes `localStorage` some seconds late, and a kill before that undoes the set-up. */
+  waitForStoredSetup(): Promise<void> {
+    const pattern = path.join(this.directory, 'profile/Default/Local Storage/leveldb/*.log');
+    return waitUntil('the set-up is on disk', () =>
+      globSync(pattern).some((logPath) => readFileSync(logPath).includes('recorder.installation')),
+    );
   }
 
   kill(): Promise<void> {
